@@ -1,0 +1,31 @@
+export const RECOVERY_COPY_DELAY_MS = 5000;
+
+/** Debounces `writeCopy`, because a file write blocks the JavaScript thread. */
+export function createRecoveryScheduler(writeCopy: () => Promise<void>) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isCopyStale = false;
+
+  function cancelWrite(): void {
+    clearTimeout(timer);
+  }
+
+  function scheduleWrite(): void {
+    cancelWrite();
+    isCopyStale = true;
+    timer = setTimeout(flushWrite, RECOVERY_COPY_DELAY_MS);
+  }
+
+  /** Never rejects: the records are already committed, and the next flush tries again. */
+  async function flushWrite(): Promise<void> {
+    cancelWrite();
+    if (!isCopyStale) return;
+    isCopyStale = false;
+    try {
+      await writeCopy();
+    } catch {
+      isCopyStale = true;
+    }
+  }
+
+  return { scheduleWrite, flushWrite, cancelWrite };
+}
