@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 350;
+
+/** True when two fields no longer fit side by side: on a small phone or with large text. */
+export function useIsNarrowLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+}

@@ -1,0 +1,4 @@
+/** Spanish and English both use the singular for exactly one. */
+export function formatCount(count: number, singular: string, plural: string): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
