@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
+import { useCalculator } from '@/context/CalculatorContext';
+import { useI18n } from '@/context/I18nContext';
+import { useShowToast } from '@/context/OverlayContext';
+import { useRecords } from '@/context/RecordsContext';
+import { useToday } from '@/context/TodayContext';
+import { validateActiveDating } from '@/lib/dating/validateDating';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { useDialogs } from '../ui/useDialogs';
+
+export const NEW_PATIENT_FROM_CALCULATOR_PATH = '/patient/new?source=calculator';
+
+export function SaveToPatientButton() {
+  const { t } = useI18n();
+  const today = useToday();
+  const { confirmedDating, comparison } = useCalculator().calculation;
+  const hasPatients = useRecords().records.patients.length > 0;
+  const { showMessage } = useDialogs();
+  const showToast = useShowToast();
+
+  async function startSave() {
+    Keyboard.dismiss();
+    if (!confirmedDating) {
+      showToast(comparison ? t.redating.choiceRequired : t.form.checkFields, 'error');
+      return;
+    }
+    // The reference date is never stored, so the dating has to hold today.
+    const error = validateActiveDating(confirmedDating, today);
+    if (error) {
+      await showMessage({
+        title: t.storage.saveFailedTitle,
+        details: <FieldError error={error} />,
+      });
+      return;
+    }
+    router.navigate(hasPatients ? '/patient/select' : NEW_PATIENT_FROM_CALCULATOR_PATH);
+  }
+
+  return (
+    <Button label={t.calculator.saveToPatient} icon="person-add-outline" onPress={startSave} />
+  );
+}

@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useEntitlement } from '@/context/EntitlementContext';
+import { useI18n } from '@/context/I18nContext';
+import { useServices } from '@/context/ServicesContext';
+import { closeScreen } from '@/hooks/navigation';
+import { type BillingProblem, useBillingRequests } from '@/hooks/useBillingRequests';
+import { useOffers } from '@/hooks/useOffers';
+import type { PaywallReason } from '@/hooks/useProGate';
+import { joinDetails } from '@/i18n/formatter';
+import { Button } from '../ui/Button';
+import { ChoiceCards } from '../ui/ChoiceCards';
+import { EmptyState } from '../ui/EmptyState';
+import { SpreadRow } from '../ui/Layout';
+import { Logo } from '../ui/Logo';
+import { Notice } from '../ui/Notice';
+import { Progress } from '../ui/Progress';
+import { Screen } from '../ui/Screen';
+import { CloseButton, ScreenHeader } from '../ui/ScreenHeader';
+import { ProFeatures } from './ProFeatures';
+
+function PurchaseScreen({ reason }: { reason: PaywallReason | undefined }) {
+  const { t } = useI18n();
+  const { playHaptic } = useServices();
+  const { status, offers, reloadOffers } = useOffers();
+  const { purchaseOffer, restorePurchases } = useBillingRequests();
+  const [chosenOfferId, setChosenOfferId] = useState<string>();
+  const [pendingRequest, setPendingRequest] = useState<'purchase' | 'restore'>();
+  const [problem, setProblem] = useState<BillingProblem>();
+  const offerId = chosenOfferId ?? offers[0]?.id;
+
+  async function sendRequest(request: 'purchase' | 'restore') {
+    setProblem(undefined);
+    setPendingRequest(request);
+    const result = await (request === 'purchase' && offerId
+      ? purchaseOffer(offerId)
+      : restorePurchases());
+    playHaptic(result ? 'error' : 'success');
+    setPendingRequest(undefined);
+    setProblem(result);
+  }
+
+  const footer =
+    status === 'unavailable' ? (
+      <>
+        <Notice tone="primary">{t.paywall.problems.unavailable}</Notice>
+        <Button variant="text" label={t.common.back} onPress={closeScreen} />
+      </>
+    ) : (
+      <>
+        {problem && (
+          <Notice tone={problem === 'cancelled' ? 'primary' : 'error'}>
+            {t.paywall.problems[problem]}
+          </Notice>
+        )}
+        {status === 'failed' ? (
+          <Button label={t.common.retry} icon="refresh" onPress={reloadOffers} />
+        ) : (
+          <Button
+            label={t.plan.subscribe}
+            isDisabled={!offerId || pendingRequest === 'restore'}
+            isLoading={pendingRequest === 'purchase'}
+            onPress={() => sendRequest('purchase')}
+          />
+        )}
+        <Button
+          variant="text"
+          label={t.paywall.restore}
+          isDisabled={pendingRequest === 'purchase'}
+          isLoading={pendingRequest === 'restore'}
+          onPress={() => sendRequest('restore')}
+        />
+      </>
+    );
+
+  return (
+    <Screen footer={footer}>
+      <SpreadRow>
+        <Logo size={52} />
+        <CloseButton />
+      </SpreadRow>
+      <ScreenHeader
+        title={t.paywall.title}
+        subtitle={reason ? t.paywall.reasons[reason] : t.paywall.tagline}
+      />
+      <ProFeatures />
+      {status === 'loading' && <Progress label={t.paywall.loading} />}
+      {status === 'failed' && <Notice tone="error">{t.paywall.loadFailed}</Notice>}
+      {status === 'loaded' && (
+        <ChoiceCards
+          label={t.paywall.plans}
+          isLabelHidden
+          choices={offers.map(({ id, title, price, period }) => ({
+            value: id,
+            title: t.paywall.periods[period],
+            amount: price,
+            description: joinDetails(title, t.paywall.renewals[period]),
+          }))}
+          selectedValue={offerId}
+          onChange={setChosenOfferId}
+        />
+      )}
+    </Screen>
+  );
+}
+
+type PaywallScreenProps = { reason: PaywallReason | undefined; nextPath: string | undefined };
+
+export function PaywallScreen({ reason, nextPath }: PaywallScreenProps) {
+  const { t } = useI18n();
+  if (!useEntitlement().isPro) return <PurchaseScreen reason={reason} />;
+
+  const resumeTask = () => (nextPath ? router.replace(nextPath) : closeScreen());
+  return (
+    <Screen isCentered footer={<Button label={t.common.continue} onPress={resumeTask} />}>
+      <EmptyState
+        icon="checkmark-circle"
+        title={t.paywall.successTitle}
+        message={t.paywall.successMessage}
+      />
+    </Screen>
+  );
+}
