@@ -1,0 +1,14 @@
+const { expo } = require('../app.json');
+
+const { name, slug, version, scheme, orientation, userInterfaceStyle } = expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+};
