@@ -23,8 +23,10 @@ export const en = {
     today: 'Today',
     needsPro: (label: string) => `${label}, needs Pro`,
     days: formatDays,
-    records: (patientCount: number, pregnancyCount: number) =>
-      `${formatPatients(patientCount)} and ${formatPregnancies(pregnancyCount)}`,
+    patients: formatPatients,
+    pregnancies: formatPregnancies,
+    noRecords: '0 records',
+    and: 'and',
   },
   calendar: {
     weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
@@ -86,7 +88,7 @@ export const en = {
     yearRequired: 'Add the year.',
     futureDate: 'This date cannot be in the future.',
     outOfObstetricRange: 'Date out of obstetric range',
-    obstetricRange: (range: string) => `The range is ${range}.`,
+    obstetricRange: (range: string) => `Range: ${range}`,
     beforeDatingStart: 'This date is before the pregnancy began.',
     startAfterOutcome: 'The pregnancy cannot begin after its outcome.',
     numberOutOfRange: (min: number, max: number) => `Enter a number from ${min} to ${max}.`,

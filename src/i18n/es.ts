@@ -24,8 +24,10 @@ export const es: Dictionary = {
     today: 'Hoy',
     needsPro: (label) => `${label}, requiere Pro`,
     days: formatDays,
-    records: (patientCount, pregnancyCount) =>
-      `${formatPatients(patientCount)} y ${formatPregnancies(pregnancyCount)}`,
+    patients: formatPatients,
+    pregnancies: formatPregnancies,
+    noRecords: '0 registros',
+    and: 'y',
   },
   calendar: {
     weekdays: ['domingo', 'lunes', 'martes', 'miércoles', 'jueves', 'viernes', 'sábado'],
@@ -85,7 +87,7 @@ export const es: Dictionary = {
     yearRequired: 'Agregue el año.',
     futureDate: 'La fecha no puede ser futura.',
     outOfObstetricRange: 'Fecha fuera del rango obstétrico',
-    obstetricRange: (range) => `El rango es ${range}.`,
+    obstetricRange: (range) => `Rango: ${range}`,
     beforeDatingStart: 'La fecha es anterior al inicio del embarazo.',
     startAfterOutcome: 'El embarazo no puede empezar después de su finalización.',
     numberOutOfRange: (min, max) => `Escriba un número de ${min} a ${max}.`,

@@ -1,3 +1,4 @@
+import type { RecordCounts } from '@/lib/backup/importSummary';
 import { type CalendarDate, getDateParts, getWeekdayIndex } from '@/lib/date/calendarDate';
 import { type DateFormat, formatNumericDate } from '@/lib/date/dateFormat';
 import { getLocalDate, type Timestamp } from '@/lib/date/timestamp';
@@ -74,8 +75,17 @@ export function createFormatter(t: Dictionary, dateFormat: DateFormat) {
     }
   }
 
+  /** `3 patients and 4 pregnancies`, leaving out a count of zero. */
+  function formatCounts({ patients, pregnancies }: RecordCounts): string {
+    const parts = [
+      patients > 0 && t.common.patients(patients),
+      pregnancies > 0 && t.common.pregnancies(pregnancies),
+    ];
+    return parts.filter(Boolean).join(` ${t.common.and} `) || t.common.noRecords;
+  }
+
   function formatRecordCounts({ patients, pregnancies }: ClinicalRecords): string {
-    return t.common.records(patients.length, pregnancies.length);
+    return formatCounts({ patients: patients.length, pregnancies: pregnancies.length });
   }
 
   return {
@@ -88,6 +98,7 @@ export function createFormatter(t: Dictionary, dateFormat: DateFormat) {
     formatSpokenGa,
     formatGaRange,
     formatDating,
+    formatCounts,
     formatRecordCounts,
   };
 }

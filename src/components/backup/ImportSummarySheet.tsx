@@ -28,17 +28,14 @@ type ImportSummarySheetProps = {
 
 export function ImportSummarySheet(props: ImportSummarySheetProps) {
   const { title, backup, local, merge, modes, close } = props;
-  const { t, formatTimestamp } = useI18n();
+  const { t, formatTimestamp, formatCounts } = useI18n();
   const [mode, setMode] = useState<ImportMode>('merge');
   const { added, updated } = useMemo(() => summarizeMerge(local, merge.records), [local, merge]);
   const nextRecords = mode === 'merge' ? merge.records : backup;
   const changes = useMemo(() => listClinicalChanges(local, nextRecords), [local, nextRecords]);
 
   const descriptions: Record<ImportMode, string> = {
-    merge: t.backup.mergeSummary(
-      t.common.records(added.patients, added.pregnancies),
-      t.common.records(updated.patients, updated.pregnancies),
-    ),
+    merge: t.backup.mergeSummary(formatCounts(added), formatCounts(updated)),
     replace: t.backup.replaceSummary(local.patients.length),
   };
   const choices = modes.map((value): Choice<ImportMode> => ({

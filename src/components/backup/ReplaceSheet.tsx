@@ -16,13 +16,11 @@ type ReplaceSheetProps = {
 };
 
 export function ReplaceSheet({ lost, hasLocalRecords, close }: ReplaceSheetProps) {
-  const { t } = useI18n();
+  const { t, formatCounts } = useI18n();
   return (
     <SheetContent title={t.backup.replaceTitle} message={t.backup.replaceMessage}>
       {lost.patients + lost.pregnancies > 0 && (
-        <Notice tone="error">
-          {t.backup.replaceLoss(t.common.records(lost.patients, lost.pregnancies))}
-        </Notice>
+        <Notice tone="error">{t.backup.replaceLoss(formatCounts(lost))}</Notice>
       )}
       {hasLocalRecords && (
         <Column gap="sm">

@@ -46,26 +46,20 @@ function CalculatorResult() {
 
   const label =
     referenceDate === today ? t.common.today : t.calculator.gaOnDate(formatDate(referenceDate));
-  const actions = (
-    <Row>
-      <Column isFlexible>
-        <SaveToPatientButton />
-      </Column>
-      <CopyResultButton dating={dating} referenceDate={referenceDate} isSquare />
-    </Row>
-  );
   return (
     <>
+      {comparison && (
+        <RedatingCard comparison={comparison} draft={draft} errors={errors} onChange={setDraft} />
+      )}
       <Card borderColor={referenceDate === today ? undefined : 'warning'}>
         <DatingResult label={label} dating={dating} referenceDate={referenceDate} />
-        {!comparison && actions}
+        <Row>
+          <Column isFlexible>
+            <SaveToPatientButton />
+          </Column>
+          <CopyResultButton dating={dating} referenceDate={referenceDate} isSquare />
+        </Row>
       </Card>
-      {comparison && (
-        <>
-          <RedatingCard comparison={comparison} draft={draft} errors={errors} onChange={setDraft} />
-          {actions}
-        </>
-      )}
       <ListCard>
         <KeyDatesRow
           dating={dating}

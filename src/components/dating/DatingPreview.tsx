@@ -27,7 +27,7 @@ export function DatingPreview({ label, dating, date }: DatingPreviewProps) {
   const gaDays = dating && date && calculateGaDays(dating, date);
   const dueDate = dating && calculateDueDate(dating);
   return (
-    <Tile label={label}>
+    <Tile label={label} isCompact>
       {gaDays === undefined || gaDays < 0 ? (
         <Text variant="title" color="textSecondary">
           {NO_VALUE}

@@ -8,12 +8,12 @@ import {
 import { DAYS_PER_WEEK } from '@/lib/dating/gestationalAge';
 
 export const DIAL_WIDTH = 320;
-export const DIAL_HEIGHT = 166;
+export const DIAL_HEIGHT = 154;
 export const DIAL_MAX_DAYS = MAX_PLAUSIBLE_GA_DAYS;
 export const ARC_RADIUS = 126;
 
 const CENTER_X = DIAL_WIDTH / 2;
-const CENTER_Y = 154;
+const CENTER_Y = 142;
 const LABEL_RADIUS = ARC_RADIUS + 21;
 const TICK_RADIUS = ARC_RADIUS - 13;
 /** Half of the gap between two bands. */

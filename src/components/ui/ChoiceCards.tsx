@@ -3,7 +3,6 @@ import { useServices } from '@/context/ServicesContext';
 import { createStyleHook } from '@/context/ThemeContext';
 import { joinDetails } from '@/i18n/formatter';
 import type { InputError } from '@/lib/inputError';
-import { createTint } from '@/theme/colors';
 import { RADII, SIZES, SPACING } from '@/theme/metrics';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
@@ -77,7 +76,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   selected: {
     borderColor: colors.primary,
-    backgroundColor: createTint(colors.primary, 0.08),
+    backgroundColor: colors.surfaceVariant,
     boxShadow: `0 0 0 1px ${colors.primary}`,
   },
   invalid: { borderColor: colors.error },

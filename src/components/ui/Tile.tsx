@@ -5,10 +5,16 @@ import type { ColorName } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/metrics';
 import { Caption, Label, Text } from './Text';
 
-export function Tile({ label, children }: PropsWithChildren<{ label?: string }>) {
+type TileProps = PropsWithChildren<{
+  label?: string;
+  /** By default a tile grows to the height of the tile beside it. */
+  isCompact?: boolean;
+}>;
+
+export function Tile({ label, isCompact, children }: TileProps) {
   const styles = useStyles();
   return (
-    <View accessible style={styles.tile}>
+    <View accessible style={[styles.tile, !isCompact && styles.growing]}>
       {label && <Label>{label}</Label>}
       {children}
     </View>
@@ -29,8 +35,8 @@ export function ValueTile({ label, value, detail, color }: ValueTileProps) {
 }
 
 const useStyles = createStyleHook((colors) => ({
+  growing: { flexGrow: 1 },
   tile: {
-    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACING.cardGap,
     paddingVertical: SPACING.md,
