@@ -54,8 +54,24 @@ export const LOGO_COLORS = {
 
 const TINT_OPACITY = 0.13;
 
+function formatChannel(value: number): string {
+  return Math.round(value).toString(16).padStart(2, '0');
+}
+
+/**
+ * The background for text in the colour `name`: its tint over `surface`, as an opaque colour.
+ * A translucent tint would lose contrast on the darker backgrounds.
+ */
+export function getTintedSurface(colors: Colors, name: ColorName): string {
+  const channels = [1, 3, 5].map((index) => {
+    const readChannel = (color: string) => parseInt(color.slice(index, index + 2), 16);
+    const base = readChannel(colors.surface);
+    return formatChannel(base + (readChannel(colors[name]) - base) * TINT_OPACITY);
+  });
+  return `#${channels.join('')}`;
+}
+
 /** `color` must be `#RRGGBB`. */
 export function createTint(color: string, opacity = TINT_OPACITY): string {
-  const alphaHex = Math.round(opacity * 255).toString(16);
-  return `${color}${alphaHex.padStart(2, '0')}`;
+  return `${color}${formatChannel(opacity * 255)}`;
 }

@@ -1,5 +1,5 @@
-import { act, renderRouter, screen, userEvent } from 'expo-router/testing-library';
-import { AppState, Platform, Pressable } from 'react-native';
+import { act, fireEvent, renderRouter, screen, userEvent } from 'expo-router/testing-library';
+import { AppState, DeviceEventEmitter, Platform, Pressable } from 'react-native';
 import { AppProviders } from '@/context/AppProviders';
 import { createRecordStore } from '@/services/storage/recordStore';
 import { createFakeBilling } from '../../dev/fakeBilling';
@@ -20,6 +20,12 @@ export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+export async function emitKeyboardEvent(change) {
+  const eventName = `keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${change}`;
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 300 };
+  await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates }));
+}
+
 /** Long enough for a sheet to finish closing. */
 const TRANSITION_MS = 300;
 
@@ -35,11 +41,9 @@ function createUser() {
     choose: pressRole('radio'),
     openTab: pressRole('tab'),
     toggle: pressRole('switch'),
-    /** Replaces the field's text key by key, and then leaves the field. */
+    /** Types key by key over the field's text, as if it were selected, and leaves the field. */
     async type(label, text, options = {}) {
-      if (screen.getByLabelText(label).props.value) {
-        await events.clear(screen.getByLabelText(label));
-      }
+      fireEvent.changeText(screen.getByLabelText(label), '');
       await events.type(screen.getByLabelText(label), text, options);
     },
     paste: (label, text) => events.paste(screen.getByLabelText(label), text),

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
-import { type ColorName, createTint } from '@/theme/colors';
+import { type ColorName, getTintedSurface } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -21,7 +21,7 @@ export function Badge({ label, color = 'primary', icon, accessibilityLabel, isSm
       style={[
         styles.badge,
         isSmall && styles.small,
-        { backgroundColor: createTint(colors[color]) },
+        { backgroundColor: getTintedSurface(colors, color) },
       ]}
     >
       {icon && <Icon name={icon} color={color} size={12} />}

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
-import { createTint } from '@/theme/colors';
+import { getTintedSurface } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/metrics';
 import { IconButton, LinkButton } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -30,7 +30,7 @@ export function Notice({ tone = 'warning', title, action, onDismiss, children }:
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: createTint(colors[tone], 0.1) }]}
+      style={[styles.notice, { backgroundColor: getTintedSurface(colors, tone) }]}
     >
       <View style={styles.icon}>
         <Icon name={ICONS[tone]} color={tone} size={18} />
