@@ -15,7 +15,8 @@ const PATTERNS_BY_CHECK = new Map<unknown, string>([
 const CONVERSION_CONFIG: ConversionConfig = {
   ignoreActions: ['transform'],
   overrideAction({ valibotAction, jsonSchema }) {
-    const pattern = 'requirement' in valibotAction && PATTERNS_BY_CHECK.get(valibotAction.requirement);
+    const pattern =
+      'requirement' in valibotAction && PATTERNS_BY_CHECK.get(valibotAction.requirement);
     return pattern ? { ...jsonSchema, pattern } : undefined;
   },
 };

@@ -63,6 +63,7 @@ export const en = {
     dueToday: 'Due today',
     pastDue: (count: number) => `${formatDays(count)} past due date`,
     reviewStatus: 'Review pregnancy status',
+    previewHint: 'It appears here as you fill in the fields above.',
     chartNote: (ga: string, date: string, edd: string, dating: string) =>
       `GA ${ga} on ${date}. EDD ${edd}. ${dating}.`,
     copy: 'Copy for a chart note',
@@ -284,8 +285,9 @@ export const en = {
     saved: 'Pregnancy saved',
     history: 'Pregnancy history',
     historyEmpty: 'No past pregnancies recorded.',
-    historyLocked: 'Keep outcomes and past pregnancies',
+    historyLocked: 'Outcomes and history',
     addPast: 'Add past pregnancy',
+    pastTitle: 'Past pregnancy',
     atGa: (ga: string) => `at ${ga}`,
     reopen: 'Reopen',
     reopenTitle: 'Reopen this pregnancy?',

@@ -12,7 +12,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), fetch: jest.fn() }));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: async () => ({ uri: 'page.pdf' }) }));
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(),
+  printToFileAsync: async () => ({ uri: 'page.pdf' }),
+}));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   authenticateAsync: jest.fn(),
@@ -59,7 +62,9 @@ test('a cancelled authentication is not a success', async () => {
 });
 
 test('a cancelled print is not an error', async () => {
-  printAsync.mockRejectedValue(Object.assign(new Error('Incomplete.'), { code: 'ERR_PRINT_INCOMPLETE' }));
+  printAsync.mockRejectedValue(
+    Object.assign(new Error('Incomplete.'), { code: 'ERR_PRINT_INCOMPLETE' }),
+  );
   await expect(services.printer.printHtml('<p>')).resolves.toBeUndefined();
 });
 
@@ -70,7 +75,10 @@ test('a failed print rejects', async () => {
 
 test('a PDF is shared with its type', async () => {
   await services.printer.sharePdf('<p>');
-  expect(shareAsync).toHaveBeenCalledWith('page.pdf', { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  expect(shareAsync).toHaveBeenCalledWith('page.pdf', {
+    mimeType: 'application/pdf',
+    UTI: 'com.adobe.pdf',
+  });
 });
 
 test('a haptic that rejects does not reach the caller', () => {
@@ -80,6 +88,9 @@ test('a haptic that rejects does not reach the caller', () => {
 
 test("screen protection uses the platform's own mechanism", async () => {
   await services.screenPrivacy.setProtected(true);
-  const expectedMethod = { android: 'preventScreenCaptureAsync', ios: 'enableAppSwitcherProtectionAsync' }[Platform.OS];
+  const expectedMethod = {
+    android: 'preventScreenCaptureAsync',
+    ios: 'enableAppSwitcherProtectionAsync',
+  }[Platform.OS];
   expect(ScreenCapture[expectedMethod]).toHaveBeenCalledTimes(1);
 });

@@ -15,12 +15,18 @@ beforeEach(() => storedFiles.clear());
 
 function stagePickedFile(text) {
   storedFiles.set(PICKED_URI, { text });
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: PICKED_URI, size: null }] });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: PICKED_URI, size: null }],
+  });
 }
 
 test('an export is shared as JSON, and stays for the receiving app to read', async () => {
   await deviceFileExchange.shareJsonFile('backup.json', '{}');
-  expect(shareAsync).toHaveBeenCalledWith('cache/Export/backup.json', { mimeType: 'application/json', UTI: 'public.json' });
+  expect(shareAsync).toHaveBeenCalledWith('cache/Export/backup.json', {
+    mimeType: 'application/json',
+    UTI: 'public.json',
+  });
   expect(storedFiles.get('cache/Export/backup.json').text).toBe('{}');
 });
 
@@ -32,7 +38,10 @@ test('a second export on the same day replaces the file', async () => {
 
 test('the picker accepts any type and gives the bytes', async () => {
   stagePickedFile('{}');
-  expect(await deviceFileExchange.pickFile(2)).toEqual({ status: 'read', bytes: Uint8Array.of(123, 125) });
+  expect(await deviceFileExchange.pickFile(2)).toEqual({
+    status: 'read',
+    bytes: Uint8Array.of(123, 125),
+  });
   expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
 });
 

@@ -1,4 +1,12 @@
-import { createClinic, createPregnancy, createRecords, encodeBackup, encodeText, LATER, readFixture } from '../support/records';
+import {
+  createClinic,
+  createPregnancy,
+  createRecords,
+  encodeBackup,
+  encodeText,
+  LATER,
+  readFixture,
+} from '../support/records';
 import { advanceTime, PRO, renderApp, screen, selectFile } from '../support/renderApp';
 
 const REMINDER = /changes from more than 30 days ago/;
@@ -18,7 +26,10 @@ describe('export', () => {
   });
 
   test('does not count an export that failed', async () => {
-    const { user, services } = await renderApp('/backup', { records: createClinic(1), entitlement: PRO });
+    const { user, services } = await renderApp('/backup', {
+      records: createClinic(1),
+      entitlement: PRO,
+    });
     services.fileExchange.shareJsonFile = () => Promise.reject(new Error('Disk is full.'));
     await user.press('Export backup');
     await user.press('Close');
@@ -62,14 +73,20 @@ describe('the export reminder', () => {
 
 describe('import', () => {
   test('summarises a desktop file before it changes anything', async () => {
-    const { phone } = await startImport(createClinic(1), readFixture('backups/desktop-windows.json'));
+    const { phone } = await startImport(
+      createClinic(1),
+      readFixture('backups/desktop-windows.json'),
+    );
     expect(screen.getByText('From the desktop app · exported 28/02/2025')).toBeOnTheScreen();
     expect(screen.getByText(/Adds 2 patients and 3 pregnancies/)).toBeOnTheScreen();
     expect(await phone.readRecords()).toEqual(createClinic(1));
   });
 
   test('Merge adds the records with recomputed due dates', async () => {
-    const { user, phone } = await startImport(undefined, readFixture('backups/desktop-windows.json'));
+    const { user, phone } = await startImport(
+      undefined,
+      readFixture('backups/desktop-windows.json'),
+    );
     await user.press('Merge');
     const dueDates = (await phone.readRecords()).pregnancies.map(({ eddDate }) => eddDate);
     expect(dueDates).toEqual(['2025-07-08', '2022-04-25', '2025-08-17']);
@@ -100,7 +117,10 @@ describe('import', () => {
   });
 
   test('refuses a file over 100 MB', async () => {
-    const { user } = await renderApp('/backup', { entitlement: PRO, pickedFile: { status: 'tooLarge' } });
+    const { user } = await renderApp('/backup', {
+      entitlement: PRO,
+      pickedFile: { status: 'tooLarge' },
+    });
     await user.press('Import backup');
     expect(screen.getByText('The file is larger than 100 MB.')).toBeOnTheScreen();
   });
@@ -152,8 +172,8 @@ describe('a merge that would give two active pregnancies', () => {
   }
 
   test.each([
-    [/On this phone · EDD 08\/10\/2025/, local],
-    [/In the file · EDD 15\/10\/2025/, imported],
+    [/EDD 08\/10\/2025 · On this phone/, local],
+    [/EDD 15\/10\/2025 · In the file/, imported],
   ])('keeps the chosen one: %s', async (choice, expectedPregnancy) => {
     const { user, phone } = await startConflict();
     await user.choose(choice);

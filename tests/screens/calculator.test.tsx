@@ -206,7 +206,9 @@ describe('Save to patient', () => {
     await user.press('Save to patient');
     await user.type('Search name or record number', 'ruiz');
     await user.press('Ana Ruiz');
-    expect((await phone.readRecords()).pregnancies).toMatchObject([{ patientId: 'p1', eddDate: '2025-07-08' }]);
+    expect((await phone.readRecords()).pregnancies).toMatchObject([
+      { patientId: 'p1', eddDate: '2025-07-08' },
+    ]);
   });
 
   test('clears the calculator afterwards', async () => {
@@ -233,7 +235,9 @@ describe('Save to patient', () => {
     await user.press('Save to patient');
     await user.press(/Ana Ruiz/);
     await user.press('Change dating');
-    expect((await phone.readRecords()).pregnancies).toMatchObject([{ eddDate: '2025-07-15', notes: 'Twins.' }]);
+    expect((await phone.readRecords()).pregnancies).toMatchObject([
+      { eddDate: '2025-07-15', notes: 'Twins.' },
+    ]);
   });
 
   test('validates against today, not against the reference date', async () => {

@@ -37,7 +37,9 @@ test.each([
   const { user, services } = await renderApp(PATH, { records });
   await user.press('Print or save as PDF');
   await user.press(label);
-  expect(services.printer[method]).toHaveBeenCalledWith(expect.stringContaining('<h2>Ana Ruiz</h2>'));
+  expect(services.printer[method]).toHaveBeenCalledWith(
+    expect.stringContaining('<h2>Ana Ruiz</h2>'),
+  );
 });
 
 test('a failure to print is reported', async () => {
@@ -53,7 +55,9 @@ test('the chart note is one line with no name or record number', async () => {
     records: { ...records, patients: [createPatient({ recordNumber: 'HX-1' })] },
   });
   await user.press('Copy for a chart note');
-  expect(services.copyText).toHaveBeenCalledWith('GA 21w 5d on 02/03/2025. EDD 08/07/2025. By LMP 01/10/2024.');
+  expect(services.copyText).toHaveBeenCalledWith(
+    'GA 21w 5d on 02/03/2025. EDD 08/07/2025. By LMP 01/10/2024.',
+  );
 });
 
 test('Methods and sources lists the redating thresholds', async () => {

@@ -40,7 +40,10 @@ test('the chosen appearance survives a restart', async () => {
 test.each(['/unknown', '/patient/detail?patientId=missing', '/pregnancy/edit', '/key-dates'])(
   '%s shows the not-found screen, which leads to Patients',
   async (path) => {
-    const { user } = await renderApp(path, { records: createRecords(), settings: { language: 'es' } });
+    const { user } = await renderApp(path, {
+      records: createRecords(),
+      settings: { language: 'es' },
+    });
     await user.press('Ir a Pacientes');
     expect(screen.getByRole('heading', { name: 'Pacientes' })).toBeOnTheScreen();
   },

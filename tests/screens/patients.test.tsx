@@ -1,6 +1,14 @@
 import { fireEvent } from '@testing-library/react-native';
 import { createClinic, createPatient, createPregnancy, createRecords } from '../support/records';
-import { advanceTime, createPhone, launchApp, listOutline, PRO, renderApp, screen } from '../support/renderApp';
+import {
+  advanceTime,
+  createPhone,
+  launchApp,
+  listOutline,
+  PRO,
+  renderApp,
+  screen,
+} from '../support/renderApp';
 
 async function runRowAction(actionName) {
   const row = screen.getByRole('button', { name: /Ana Ruiz/ });
@@ -16,7 +24,11 @@ describe('the list', () => {
 
     jest.setSystemTime(new Date('2025-03-06T16:00:00Z'));
     await app.setAppState('active');
-    expect(listOutline()).toEqual(['Patients', 'Term', 'Ana Ruiz · 37 weeks and 0 days · EDD 27/03/2025 · Early term']);
+    expect(listOutline()).toEqual([
+      'Patients',
+      'Term',
+      'Ana Ruiz · 37 weeks and 0 days · EDD 27/03/2025 · Early term',
+    ]);
   });
 
   test('a patient over 44 weeks stays under Post-term with her stored due date', async () => {
@@ -48,7 +60,11 @@ describe('the list', () => {
     records.pregnancies[1] = createPregnancy({ id: 'g2', patientId: 'p2', lmpDate: '2024-05-19' });
     const { user } = await renderApp('/patients', { records });
     await user.choose('Past due date · 1');
-    expect(listOutline()).toEqual(['Patients', 'Term', 'Patient 2 · 41 weeks and 0 days · EDD 23/02/2025 · Late term']);
+    expect(listOutline()).toEqual([
+      'Patients',
+      'Term',
+      'Patient 2 · 41 weeks and 0 days · EDD 23/02/2025 · Late term',
+    ]);
   });
 
   test('a free user sees the counter', async () => {
@@ -74,11 +90,16 @@ describe('the list', () => {
     expect(await phone.readRecords()).toEqual(createRecords());
   });
 
-  test.each(['a%20b', '../a?b#c', 'a+b &c=ñ'])('a patient with the imported id "%s" opens', async (id) => {
-    const { user } = await renderApp('/patients', { records: { patients: [createPatient({ id })], pregnancies: [] } });
-    await user.press('Ana Ruiz');
-    expect(screen.getByRole('heading', { name: 'Ana Ruiz' })).toBeOnTheScreen();
-  });
+  test.each(['a%20b', '../a?b#c', 'a+b &c=ñ'])(
+    'a patient with the imported id "%s" opens',
+    async (id) => {
+      const { user } = await renderApp('/patients', {
+        records: { patients: [createPatient({ id })], pregnancies: [] },
+      });
+      await user.press('Ana Ruiz');
+      expect(screen.getByRole('heading', { name: 'Ana Ruiz' })).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('the patient form', () => {

@@ -45,11 +45,15 @@ describe('the active pregnancy', () => {
     await user.press('Edit dating');
     await user.type('Notes', 'Called.');
     await user.press('Save');
-    expect(await readPregnancies(phone)).toMatchObject([{ notes: 'Called.', eddDate: '2025-02-03' }]);
+    expect(await readPregnancies(phone)).toMatchObject([
+      { notes: 'Called.', eddDate: '2025-02-03' },
+    ]);
   });
 
   test('a later scan warns before it replaces a first-trimester scan', async () => {
-    const { user } = await renderDetail([createPregnancy({ usScanDate: '2024-12-24', usGaDaysAtScan: 84 })]);
+    const { user } = await renderDetail([
+      createPregnancy({ usScanDate: '2024-12-24', usGaDaysAtScan: 84 }),
+    ]);
     await user.press('Edit dating');
     await user.type('Scan date', '0103');
     await user.type('Weeks', '20');
@@ -83,7 +87,9 @@ describe('Compare with a scan', () => {
     await user.choose(/Use the scan/);
     await user.press('Save');
     expect(screen.getByText('25/09/2025')).toBeOnTheScreen();
-    expect(screen.getByText('Previous due date 16/09/2025 · changed on 04/03/2025')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Previous due date 16/09/2025 · changed on 04/03/2025'),
+    ).toBeOnTheScreen();
   });
 
   test('keeping the LMP changes nothing', async () => {
@@ -128,7 +134,9 @@ describe('Record outcome', () => {
     await user.choose('Vaginal delivery');
     await user.type('Outcome date', '0703');
     await user.press('Save and close pregnancy');
-    expect(screen.getByText('It gives 44w 4d at the outcome, which is over 44 weeks.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('It gives 44w 4d at the outcome, which is over 44 weeks.'),
+    ).toBeOnTheScreen();
   });
 
   test('no outcome type is preselected', async () => {

@@ -12,21 +12,30 @@ async function resumeAfter(app, durationMs) {
 }
 
 describe('the app lock', () => {
-  test.each(['/patients', '/patient/detail?patientId=p1'])('hides %s on a cold start', async (path) => {
-    await renderApp(path, { ...LOCKED_PHONE, acceptsAuthentication: false });
-    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
-    expect(screen.queryByText('Ana Ruiz')).toBeNull();
-  });
+  test.each(['/patients', '/patient/detail?patientId=p1'])(
+    'hides %s on a cold start',
+    async (path) => {
+      await renderApp(path, { ...LOCKED_PHONE, acceptsAuthentication: false });
+      expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+      expect(screen.queryByText('Ana Ruiz')).toBeNull();
+    },
+  );
 
   test('opens with Unlock after a failed attempt', async () => {
-    const { user, phone } = await renderApp('/patients', { ...LOCKED_PHONE, acceptsAuthentication: false });
+    const { user, phone } = await renderApp('/patients', {
+      ...LOCKED_PHONE,
+      acceptsAuthentication: false,
+    });
     phone.acceptsAuthentication = true;
     await user.press('Unlock');
     expect(screen.getByText('Ana Ruiz')).toBeOnTheScreen();
   });
 
   test('stays closed when authentication throws', async () => {
-    const { user, services } = await renderApp('/patients', { ...LOCKED_PHONE, acceptsAuthentication: false });
+    const { user, services } = await renderApp('/patients', {
+      ...LOCKED_PHONE,
+      acceptsAuthentication: false,
+    });
     services.deviceLock.isEnrolled = () => Promise.reject(new Error('No keystore.'));
     await user.press('Unlock');
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();

@@ -1,5 +1,12 @@
 import { createClinic, createPatient, encodeBackup } from '../support/records';
-import { advanceTime, createPhone, launchApp, renderApp, screen, selectFile } from '../support/renderApp';
+import {
+  advanceTime,
+  createPhone,
+  launchApp,
+  renderApp,
+  screen,
+  selectFile,
+} from '../support/renderApp';
 
 const UNREADABLE_TITLE = 'Your data could not be read';
 const RESTORE_COPY = 'Restore the copy from 02/03/2025';
@@ -113,13 +120,18 @@ describe('after a failed read', () => {
 
 test("a deleted patient's name is in no key and no recovery file", async () => {
   const patients = [createPatient(), createPatient({ id: 'p2', fullName: 'Eva Gil' })];
-  const app = await renderApp('/patient/edit?patientId=p1', { records: { patients, pregnancies: [] } });
+  const app = await renderApp('/patient/edit?patientId=p1', {
+    records: { patients, pregnancies: [] },
+  });
   await advanceTime(5000);
   await app.user.press('Delete patient');
   await app.user.press('Delete');
 
   const storedTexts = [app.phone.device.readDisk(), ...app.phone.recoveryFiles.values()];
-  expect(storedTexts.map((text) => text.match(/Ana Ruiz|Eva Gil/g))).toEqual([['Eva Gil'], ['Eva Gil']]);
+  expect(storedTexts.map((text) => text.match(/Ana Ruiz|Eva Gil/g))).toEqual([
+    ['Eva Gil'],
+    ['Eva Gil'],
+  ]);
 });
 
 test('an invalid entitlement falls back to the free plan, with a notice', async () => {

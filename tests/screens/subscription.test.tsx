@@ -1,6 +1,20 @@
 import { unavailableBilling } from '@/services/billing';
-import { createClinic, createClosedPregnancy, createPregnancy, createRecords, NOW } from '../support/records';
-import { advanceTime, createPhone, LAPSED, launchApp, PRO, renderApp, screen } from '../support/renderApp';
+import {
+  createClinic,
+  createClosedPregnancy,
+  createPregnancy,
+  createRecords,
+  NOW,
+} from '../support/records';
+import {
+  advanceTime,
+  createPhone,
+  LAPSED,
+  launchApp,
+  PRO,
+  renderApp,
+  screen,
+} from '../support/renderApp';
 
 const DETAIL_PATH = '/patient/detail?patientId=p1';
 const HOUR_MS = 3_600_000;
@@ -12,7 +26,7 @@ function createExpiredPro(msSinceExpiry) {
 describe('each lock opens the Paywall with its reason', () => {
   test.each([
     [DETAIL_PATH, 'Record outcome, needs Pro', 'Recording an outcome is part of Pro.'],
-    [DETAIL_PATH, /past pregnancies, needs Pro/, 'Pregnancy history is part of Pro.'],
+    [DETAIL_PATH, 'Outcomes and history, needs Pro', 'Pregnancy history is part of Pro.'],
     ['/settings', 'Backup, needs Pro', 'Backups are part of Pro.'],
     ['/backup', 'Export backup', 'Backups are part of Pro.'],
     ['/backup', 'Import backup', 'Importing a backup is part of Pro.'],
@@ -23,7 +37,10 @@ describe('each lock opens the Paywall with its reason', () => {
   });
 
   test('Reopen, for a lapsed user', async () => {
-    const { user } = await renderApp(DETAIL_PATH, { records: createRecords(createClosedPregnancy()), entitlement: LAPSED });
+    const { user } = await renderApp(DETAIL_PATH, {
+      records: createRecords(createClosedPregnancy()),
+      entitlement: LAPSED,
+    });
     await user.press('Caesarean section');
     await user.press('Reopen, needs Pro');
     expect(screen.getByText('Reopening a pregnancy is part of Pro.')).toBeOnTheScreen();
@@ -162,12 +179,18 @@ describe('the entitlement check', () => {
   });
 
   test('offline, Pro holds just before the end of the grace period', async () => {
-    await renderApp('/settings', { entitlement: createExpiredPro(72 * HOUR_MS - 30_000), isOffline: true });
+    await renderApp('/settings', {
+      entitlement: createExpiredPro(72 * HOUR_MS - 30_000),
+      isOffline: true,
+    });
     expect(screen.getByText(/Pro continues until 02\/03\/2025/)).toBeOnTheScreen();
   });
 
   test('offline, Pro lapses just after the end of the grace period, with the app open', async () => {
-    await renderApp('/settings', { entitlement: createExpiredPro(72 * HOUR_MS - 30_000), isOffline: true });
+    await renderApp('/settings', {
+      entitlement: createExpiredPro(72 * HOUR_MS - 30_000),
+      isOffline: true,
+    });
     await advanceTime(60_000);
     expect(screen.getByRole('button', { name: 'Backup, needs Pro' })).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { en } from '../../src/i18n/en';
 import { es } from '../../src/i18n/es';
 import { createUser, test } from '../e2e/support/preview';
-import { reachState, SCREEN_STATES } from '../e2e/support/screenStates';
+import { reachState, SCREEN_STATES, waitForAnimations } from '../e2e/support/screenStates';
 
 // Writes screenshots/<language>-<scheme>-<size>/<state>.png. Narrow a run with --grep.
 
@@ -19,6 +19,25 @@ const VARIANTS = LANGUAGES.flatMap((language) =>
   ),
 );
 
+const LARGE_TEXT_VARIANT = { ...LANGUAGES[1], ...SIZES[1], colorScheme: 'light', name: 'text200' };
+
+/** A browser has no system text size. This doubles the text, within the app's own caps. */
+function doubleTextSize(page) {
+  return page.evaluate(() => {
+    const texts = [...document.querySelectorAll('[dir=auto], input, textarea')];
+    const styles = texts.map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      const size = parseFloat(fontSize);
+      const isFixed =
+        fontFamily.includes('ionicons') || size > 40 || /^\p{Lu}{2}$/u.test(element.textContent);
+      const isLimited = size === 28 || element.closest('[role=tab]');
+      const scale = isFixed ? 1 : isLimited ? 1.25 : 2;
+      return { fontSize: `${size * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` };
+    });
+    texts.forEach((element, index) => Object.assign(element.style, styles[index]));
+  });
+}
+
 /** Scrolls the current screen or sheet by most of a page. Resolves with false at its end. */
 function scrollPage(page) {
   return page.evaluate(() => {
@@ -35,7 +54,10 @@ function scrollPage(page) {
   });
 }
 
-for (const { language, locale, t, colorScheme, name, viewport, insets } of VARIANTS) {
+for (const { language, locale, t, colorScheme, name, viewport, insets } of [
+  ...VARIANTS,
+  LARGE_TEXT_VARIANT,
+]) {
   const variantName = `${language}-${colorScheme}-${name}`;
 
   test.describe(variantName, () => {
@@ -46,6 +68,11 @@ for (const { language, locale, t, colorScheme, name, viewport, insets } of VARIA
         const session = await page.context().newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await reachState(createUser(page), state, t);
+
+        if (name === LARGE_TEXT_VARIANT.name) {
+          await doubleTextSize(page);
+          await waitForAnimations(page);
+        }
 
         const pathPrefix = `screenshots/${variantName}/${state.name}`;
         await page.screenshot({ path: `${pathPrefix}.png` });

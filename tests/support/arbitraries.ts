@@ -11,7 +11,9 @@ import {
 } from '@/lib/pregnancies/pregnancyOperations';
 import { createContext, createIdGenerator, NOW, TODAY } from './records';
 
-export const anyDate = fc.integer({ min: 0, max: 60_000 }).map((days) => addDays('1950-01-01', days));
+export const anyDate = fc
+  .integer({ min: 0, max: 60_000 })
+  .map((days) => addDays('1950-01-01', days));
 
 export function createDatingArbitrary(date) {
   return fc.oneof(

@@ -56,6 +56,8 @@ export class Directory {
 
   list() {
     if (!this.exists) throw new Error(`${this.uri} does not exist.`);
-    return [...storedFiles.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+    return [...storedFiles.keys()]
+      .filter((uri) => uri.startsWith(`${this.uri}/`))
+      .map((uri) => new File(uri));
   }
 }

@@ -1,10 +1,14 @@
 import { execFileSync } from 'node:child_process';
 
 const config = JSON.parse(
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    encoding: 'utf8',
-  }),
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+    {
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      encoding: 'utf8',
+    },
+  ),
 );
 const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
@@ -28,7 +32,11 @@ test('Android excludes the app from cloud backup and device transfer', () => {
 });
 
 test("Android's database may grow to 512 MB", () => {
-  expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '512' });
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '512',
+  });
 });
 
 test('Android blocks exactly the storage, media and overlay permissions', () => {

@@ -32,9 +32,11 @@ export function ConflictSheet({ conflict, patientName, position, close }: Confli
         label={t.redating.choice}
         choices={CONFLICT_SIDES.map((side) => ({
           value: side,
-          title: t.backup.conflictSides[side],
-          amount: t.ga.edd(formatDate(conflict[side].eddDate)),
-          description: formatDating(getDating(conflict[side])),
+          title: t.ga.edd(formatDate(conflict[side].eddDate)),
+          description: joinDetails(
+            t.backup.conflictSides[side],
+            formatDating(getDating(conflict[side])),
+          ),
         }))}
         selectedValue={keptSide}
         onChange={setKeptSide}

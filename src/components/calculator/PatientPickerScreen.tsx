@@ -58,7 +58,7 @@ export function PatientPickerScreen({ dating }: { dating: Dating }) {
         <>
           <ScreenHeader
             title={t.calculator.saveToPatient}
-            overline={summary}
+            subtitle={summary}
             actions={<CloseButton />}
           />
           <PatientSearchField query={query} onChange={setQuery} />

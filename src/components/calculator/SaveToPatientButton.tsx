@@ -5,6 +5,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useShowToast } from '@/context/OverlayContext';
 import { useRecords } from '@/context/RecordsContext';
 import { useToday } from '@/context/TodayContext';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { validateActiveDating } from '@/lib/dating/validateDating';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
@@ -15,6 +16,7 @@ export const NEW_PATIENT_FROM_CALCULATOR_PATH = '/patient/new?source=calculator'
 export function SaveToPatientButton() {
   const { t } = useI18n();
   const today = useToday();
+  const isNarrow = useIsNarrowLayout();
   const { confirmedDating, comparison } = useCalculator().calculation;
   const hasPatients = useRecords().records.patients.length > 0;
   const { showMessage } = useDialogs();
@@ -39,6 +41,10 @@ export function SaveToPatientButton() {
   }
 
   return (
-    <Button label={t.calculator.saveToPatient} icon="person-add-outline" onPress={startSave} />
+    <Button
+      label={t.calculator.saveToPatient}
+      icon={isNarrow ? undefined : 'person-add-outline'}
+      onPress={startSave}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { useI18n } from '@/context/I18nContext';
-import { joinDetails, NO_VALUE } from '@/i18n/formatter';
+import { joinDetails } from '@/i18n/formatter';
 import type { CalendarDate } from '@/lib/date/calendarDate';
 import { calculateDueDate, calculateGaDays, type Dating } from '@/lib/dating/gestationalAge';
 import { SpreadRow } from '../ui/Layout';
@@ -29,9 +29,7 @@ export function DatingPreview({ label, dating, date }: DatingPreviewProps) {
   return (
     <Tile label={label} isCompact>
       {gaDays === undefined || gaDays < 0 ? (
-        <Text variant="title" color="textSecondary">
-          {NO_VALUE}
-        </Text>
+        <Text color="textSecondary">{t.ga.previewHint}</Text>
       ) : (
         <SpreadRow>
           <Text variant="title" aria-label={formatSpokenGa(gaDays)}>

@@ -57,8 +57,8 @@ export function KeyDatesScreen(subject: KeyDatesSubject) {
       </BackBar>
       <ScreenHeader
         title={t.keyDates.title}
-        overline={useDatingSummary(dating, referenceDate)}
-        subtitle={patient?.fullName}
+        overline={patient?.fullName}
+        subtitle={useDatingSummary(dating, referenceDate)}
       />
       {referenceDate !== today && (
         <Notice>{t.keyDates.markedFor(formatDate(referenceDate))}</Notice>

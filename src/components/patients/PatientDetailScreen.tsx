@@ -20,6 +20,8 @@ import { BackBar } from '../ui/ScreenHeader';
 import { Caption, Text } from '../ui/Text';
 import { Avatar } from './Avatar';
 
+const LONG_NAME_LENGTH = 40;
+
 function PatientIdentity({ patient: { fullName, recordNumber, birthDate } }: { patient: Patient }) {
   const { t, formatDate } = useI18n();
   const today = useToday();
@@ -32,7 +34,7 @@ function PatientIdentity({ patient: { fullName, recordNumber, birthDate } }: { p
     <Row gap="md">
       <Avatar fullName={fullName} color="primary" isLarge />
       <Column isFlexible>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant={fullName.length > LONG_NAME_LENGTH ? 'figure' : 'headline'}>
           {fullName}
         </Text>
         {details !== '' && <Caption>{details}</Caption>}

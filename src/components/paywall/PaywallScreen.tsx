@@ -5,6 +5,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
 import { closeScreen } from '@/hooks/navigation';
 import { type BillingProblem, useBillingRequests } from '@/hooks/useBillingRequests';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useOffers } from '@/hooks/useOffers';
 import type { PaywallReason } from '@/hooks/useProGate';
 import { joinDetails } from '@/i18n/formatter';
@@ -22,6 +23,7 @@ import { ProFeatures } from './ProFeatures';
 function PurchaseScreen({ reason }: { reason: PaywallReason | undefined }) {
   const { t } = useI18n();
   const { playHaptic } = useServices();
+  const isNarrow = useIsNarrowLayout();
   const { status, offers, reloadOffers } = useOffers();
   const { purchaseOffer, restorePurchases } = useBillingRequests();
   const [chosenOfferId, setChosenOfferId] = useState<string>();
@@ -53,6 +55,7 @@ function PurchaseScreen({ reason }: { reason: PaywallReason | undefined }) {
             {t.paywall.problems[problem]}
           </Notice>
         )}
+        {status === 'failed' && !problem && <Notice tone="error">{t.paywall.loadFailed}</Notice>}
         {status === 'failed' ? (
           <Button label={t.common.retry} icon="refresh" onPress={reloadOffers} />
         ) : (
@@ -83,9 +86,9 @@ function PurchaseScreen({ reason }: { reason: PaywallReason | undefined }) {
         title={t.paywall.title}
         subtitle={reason ? t.paywall.reasons[reason] : t.paywall.tagline}
       />
-      <ProFeatures />
+      {/* On a small screen the prices go first, so that Subscribe never shows without them. */}
+      {!isNarrow && <ProFeatures />}
       {status === 'loading' && <Progress label={t.paywall.loading} />}
-      {status === 'failed' && <Notice tone="error">{t.paywall.loadFailed}</Notice>}
       {status === 'loaded' && (
         <ChoiceCards
           label={t.paywall.plans}
@@ -100,6 +103,7 @@ function PurchaseScreen({ reason }: { reason: PaywallReason | undefined }) {
           onChange={setChosenOfferId}
         />
       )}
+      {isNarrow && <ProFeatures />}
     </Screen>
   );
 }

@@ -46,7 +46,7 @@ export function PastPregnancyForm({ patient }: { patient: Patient }) {
 
   return (
     <FormScreen
-      title={t.pregnancy.addPast}
+      title={t.pregnancy.pastTitle}
       overline={patient.fullName}
       isSaving={form.isSaving}
       onSave={handleSave}

@@ -45,6 +45,8 @@ export function InputBox({ label, tone, leading, trailing, onBlur, ...inputProps
           Boolean(trailing) && styles.inputBeforeTrailing,
         ]}
         {...inputProps}
+        // Selecting is deferred, and must not swallow the first keystrokes in an empty field.
+        selectTextOnFocus={inputProps.selectTextOnFocus && !isFocused && inputProps.value !== ''}
       />
       {trailing}
     </View>

@@ -19,13 +19,13 @@ function selectChanges<Item extends StoredRecord>(
   });
 }
 
+/** Writes `changes` into `itemsById`, and returns its items: existing ones first, in order. */
 function applyChanges<Item extends StoredRecord>(
-  localById: Map<string, Item>,
+  itemsById: Map<string, Item>,
   changes: Item[],
 ): Item[] {
-  const mergedById = new Map(localById);
-  for (const change of changes) mergedById.set(change.id, change);
-  return Array.from(mergedById.values());
+  for (const change of changes) itemsById.set(change.id, change);
+  return Array.from(itemsById.values());
 }
 
 /** The desktop app may strip the optional dating fields. They still hold if the EDD is equal. */

@@ -137,10 +137,14 @@ export const SCREEN_STATES = [
 /** Longer than the dial's sweep, which is the longest animation. */
 const ANIMATION_END_MS = 700;
 
+export function waitForAnimations(page) {
+  return page.waitForTimeout(ANIMATION_END_MS);
+}
+
 export async function reachState(user, { path, scenario, steps }, t) {
   await user.open(path, scenario);
   await user.page.getByRole('heading').first().waitFor();
   for (const runStep of steps) await runStep(user, t);
   await user.page.evaluate(() => document.activeElement.blur());
-  await user.page.waitForTimeout(ANIMATION_END_MS);
+  await waitForAnimations(user.page);
 }

@@ -2,7 +2,18 @@ import { COLORS, getTintedSurface } from '@/theme/colors';
 
 const MIN_CONTRAST = 4.5;
 const SURFACES = ['background', 'surface', 'surfaceVariant'];
-const TEXT_COLORS = ['text', 'textSecondary', 'primary', 'firstTrimester', 'secondTrimester', 'thirdTrimester', 'term', 'postTerm', 'warning', 'error'];
+const TEXT_COLORS = [
+  'text',
+  'textSecondary',
+  'primary',
+  'firstTrimester',
+  'secondTrimester',
+  'thirdTrimester',
+  'term',
+  'postTerm',
+  'warning',
+  'error',
+];
 
 function toChannels(color) {
   return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16) / 255);
@@ -28,7 +39,9 @@ describe.each(Object.entries(COLORS))('in the %s scheme', (_scheme, colors) => {
     });
 
     test('is legible on its own tinted surface', () => {
-      expect(calculateContrast(colors[name], getTintedSurface(colors, name))).toBeGreaterThanOrEqual(MIN_CONTRAST);
+      expect(
+        calculateContrast(colors[name], getTintedSurface(colors, name)),
+      ).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });
   });
 

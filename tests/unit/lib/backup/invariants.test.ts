@@ -3,20 +3,29 @@ import { serializeBackup } from '@/lib/backup/backupFormat';
 import { importRecords } from '@/lib/backup/importOperations';
 import { mergeRecords } from '@/lib/backup/mergeRecords';
 import { parseBackup } from '@/lib/backup/parseBackup';
-import { anyOperation, anyRecords, applyOperations, createStepsArbitrary } from '../../../support/arbitraries';
+import {
+  anyOperation,
+  anyRecords,
+  applyOperations,
+  createStepsArbitrary,
+} from '../../../support/arbitraries';
 import { encodeText, NOW } from '../../../support/records';
 
 const OPTIONAL_FIELDS = ['datingOrigin', 'previousEddDate', 'eddChangedOn'];
 
 const anyMerge = fc
   .tuple(anyRecords, fc.subarray(['p1', 'p2', 'p3']))
-  .map(([imported, ids]) => importRecords(imported, { mode: 'merge', importedWinnerPatientIds: new Set(ids) }));
+  .map(([imported, ids]) =>
+    importRecords(imported, { mode: 'merge', importedWinnerPatientIds: new Set(ids) }),
+  );
 const anyHistory = createStepsArbitrary(fc.oneof({ weight: 4, arbitrary: anyOperation }, anyMerge));
 
 test('export and then import gives the same records', () => {
   fc.assert(
     fc.property(anyRecords, (records) => {
-      const { patients, pregnancies } = parseBackup(encodeText(serializeBackup(records, NOW))).value;
+      const { patients, pregnancies } = parseBackup(
+        encodeText(serializeBackup(records, NOW)),
+      ).value;
       expect({ patients, pregnancies }).toEqual(records);
     }),
   );
@@ -58,7 +67,9 @@ test('no sequence of operations leaves a pregnancy without its patient', () => {
   fc.assert(
     fc.property(anyHistory, (steps) => {
       const { patients, pregnancies } = applyOperations(steps);
-      const orphans = pregnancies.filter(({ patientId }) => !patients.some(({ id }) => id === patientId));
+      const orphans = pregnancies.filter(
+        ({ patientId }) => !patients.some(({ id }) => id === patientId),
+      );
       expect(orphans).toEqual([]);
     }),
   );

@@ -19,10 +19,16 @@ test.each([
   ['2025-02-01T10:00:01Z', 'Imported'],
   ['2025-02-01T11:00:00+01:00', 'Ana Ruiz'],
   ['2025-02-01T10:30:00+01:00', 'Ana Ruiz'],
-])('against a local edit at 10:00 UTC, an imported one at %s leaves "%s"', (updatedAt, expectedName) => {
-  const imported = { patients: [createPatient({ fullName: 'Imported', updatedAt })], pregnancies: [] };
-  expect(mergeRecords(createRecords(), imported).records.patients[0].fullName).toBe(expectedName);
-});
+])(
+  'against a local edit at 10:00 UTC, an imported one at %s leaves "%s"',
+  (updatedAt, expectedName) => {
+    const imported = {
+      patients: [createPatient({ fullName: 'Imported', updatedAt })],
+      pregnancies: [],
+    };
+    expect(mergeRecords(createRecords(), imported).records.patients[0].fullName).toBe(expectedName);
+  },
+);
 
 test('records that only the phone has are kept', () => {
   expect(mergeRecords(createClinic(3), createClinic(1)).records).toEqual(createClinic(3));
@@ -47,8 +53,14 @@ describe('two active pregnancies for one patient', () => {
 });
 
 test('a file that closes the local pregnancy and starts another has no conflict', () => {
-  const imported = createRecords(createClosedPregnancy({ id: 'g1', updatedAt: LATER }), createPregnancy({ id: 'g2' }));
-  expect(mergeRecords(createRecords(createPregnancy()), imported)).toEqual({ records: imported, conflicts: [] });
+  const imported = createRecords(
+    createClosedPregnancy({ id: 'g1', updatedAt: LATER }),
+    createPregnancy({ id: 'g2' }),
+  );
+  expect(mergeRecords(createRecords(createPregnancy()), imported)).toEqual({
+    records: imported,
+    conflicts: [],
+  });
 });
 
 test('a conflicting reopen leaves the local closed version in place', () => {
@@ -103,5 +115,7 @@ test('Replace counts the local records that are missing from the file or newer',
 
 test('an import needs Pro', () => {
   const operation = importRecords(createClinic(1), { mode: 'replace' });
-  expect(operation(createClinic(2), createContext({ isPro: false })).error.code).toBe('proRequired');
+  expect(operation(createClinic(2), createContext({ isPro: false })).error.code).toBe(
+    'proRequired',
+  );
 });

@@ -23,11 +23,18 @@ describe('a file from the desktop app on Windows', () => {
   const json = JSON.parse(new TextDecoder().decode(bytes));
 
   test('has its two patients', () => {
-    expect(backup.patients.map(({ fullName }) => fullName)).toEqual(['María José Núñez', 'Test Patient']);
+    expect(backup.patients.map(({ fullName }) => fullName)).toEqual([
+      'María José Núñez',
+      'Test Patient',
+    ]);
   });
 
   test('has its due dates recomputed', () => {
-    expect(backup.pregnancies.map(({ eddDate }) => eddDate)).toEqual(['2025-07-08', '2022-04-25', '2025-08-17']);
+    expect(backup.pregnancies.map(({ eddDate }) => eddDate)).toEqual([
+      '2025-07-08',
+      '2022-04-25',
+      '2025-08-17',
+    ]);
   });
 
   test('keeps updatedAt as written', () => {
@@ -36,7 +43,8 @@ describe('a file from the desktop app on Windows', () => {
 
   const reverseKeys = (_key, value) =>
     value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
-  const escapeCharacter = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  const escapeCharacter = (character) =>
+    `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
   test.each([
     ['on one line', JSON.stringify(json)],
@@ -53,9 +61,22 @@ describe('a file from the desktop app on Windows', () => {
 
 test.each([
   ['invalid-format-version.json', { cause: 'unsupportedVersion' }],
-  ['invalid-date.json', { cause: 'invalidDate', field: 'lmpDate', record: { index: 0, patientName: 'María José Núñez' } }],
-  ['invalid-patient-id.json', { cause: 'unknownPatient', record: { collection: 'pregnancies', index: 0 } }],
-  ['invalid-two-active.json', { cause: 'twoActivePregnancies', record: { index: 2, patientName: 'María José Núñez' } }],
+  [
+    'invalid-date.json',
+    {
+      cause: 'invalidDate',
+      field: 'lmpDate',
+      record: { index: 0, patientName: 'María José Núñez' },
+    },
+  ],
+  [
+    'invalid-patient-id.json',
+    { cause: 'unknownPatient', record: { collection: 'pregnancies', index: 0 } },
+  ],
+  [
+    'invalid-two-active.json',
+    { cause: 'twoActivePregnancies', record: { index: 2, patientName: 'María José Núñez' } },
+  ],
 ])('%s is refused with its own cause', (fileName, expectedError) => {
   expect(parseBackup(readFixture(`backups/${fileName}`)).error).toMatchObject(expectedError);
 });
@@ -73,8 +94,16 @@ test.each([
   ['formatVersion 0', 'unsupportedVersion', encodeBackup({ formatVersion: 0 })],
   ['no pregnancies', 'missingField', encodeBackup({ pregnancies: undefined })],
   ['a patient that is a number', 'invalidField', encodeBackup({ patients: [7] })],
-  ['a repeated patient id', 'duplicateId', encodeBackup({ patients: [createPatient(), createPatient()] })],
-  ['a repeated pregnancy id', 'duplicateId', encodeBackup(createRecords(createPregnancy(), createPregnancy()))],
+  [
+    'a repeated patient id',
+    'duplicateId',
+    encodeBackup({ patients: [createPatient(), createPatient()] }),
+  ],
+  [
+    'a repeated pregnancy id',
+    'duplicateId',
+    encodeBackup(createRecords(createPregnancy(), createPregnancy())),
+  ],
   ['100 MB and one byte', 'tooLarge', new Uint8Array(100 * 1024 * 1024 + 1)],
 ])('%s is refused with %s', (_description, expectedCause, bytes) => {
   expect(parseBackup(bytes).error.cause).toBe(expectedCause);
@@ -107,7 +136,11 @@ test.each([
   ['has no eddDate', { eddDate: undefined }, '2025-07-08'],
   ['has a malformed eddDate', { eddDate: 7 }, '2025-07-08'],
   ['has 100,000 characters of notes', { notes: 'a'.repeat(100_000) }, '2025-07-08'],
-  ['was scanned at 0 days', { datingMethod: 'ultrasound', usScanDate: '2024-10-01', usGaDaysAtScan: 0 }, '2025-07-08'],
+  [
+    'was scanned at 0 days',
+    { datingMethod: 'ultrasound', usScanDate: '2024-10-01', usGaDaysAtScan: 0 },
+    '2025-07-08',
+  ],
 ])('a pregnancy that %s is accepted', (_description, fields, expectedDueDate) => {
   expect(parsePregnancyWith(fields).value.pregnancies[0].eddDate).toBe(expectedDueDate);
 });

@@ -21,12 +21,17 @@ test.each(['2024-02-29', '2000-02-29', '1968-05-20'])('%s is a date', (text) => 
   expect(isCalendarDate(text)).toBe(true);
 });
 
-test.each(['2025-02-29', '1900-02-29', '2025-04-31', '2025-13-01', '0001-01-01', '2025-3-2', '2025-03-02T00:00:00Z'])(
-  '%s is not a date',
-  (text) => {
-    expect(isCalendarDate(text)).toBe(false);
-  },
-);
+test.each([
+  '2025-02-29',
+  '1900-02-29',
+  '2025-04-31',
+  '2025-13-01',
+  '0001-01-01',
+  '2025-3-2',
+  '2025-03-02T00:00:00Z',
+])('%s is not a date', (text) => {
+  expect(isCalendarDate(text)).toBe(false);
+});
 
 test('adding days and counting them back gives the same number', () => {
   fc.assert(

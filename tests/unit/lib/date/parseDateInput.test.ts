@@ -5,12 +5,21 @@ import { anyDate } from '../../../support/arbitraries';
 
 const OPTIONS = { dateFormat: 'dmy', today: '2025-03-02', minInferredDate: '2024-03-03' };
 
-test.each(['01102024', '011024', '0110', '01/10', '1/10', '1/10/24', '01-10-2024', '1.10.2024', '2024-10-01', ' 01/10/2024 ', '1 10 2024'])(
-  '"%s" is 2024-10-01',
-  (text) => {
-    expect(parseDateInput(text, OPTIONS)).toEqual({ ok: true, value: '2024-10-01' });
-  },
-);
+test.each([
+  '01102024',
+  '011024',
+  '0110',
+  '01/10',
+  '1/10',
+  '1/10/24',
+  '01-10-2024',
+  '1.10.2024',
+  '2024-10-01',
+  ' 01/10/2024 ',
+  '1 10 2024',
+])('"%s" is 2024-10-01', (text) => {
+  expect(parseDateInput(text, OPTIONS)).toEqual({ ok: true, value: '2024-10-01' });
+});
 
 test.each([
   ['dmy', '2025-02-03'],

@@ -1,4 +1,9 @@
-import { advanceTimestamp, isLaterThan, isTimestampText, normalizeTimestamp } from '@/lib/date/timestamp';
+import {
+  advanceTimestamp,
+  isLaterThan,
+  isTimestampText,
+  normalizeTimestamp,
+} from '@/lib/date/timestamp';
 
 test.each([
   '2025-02-28T10:00:00Z',

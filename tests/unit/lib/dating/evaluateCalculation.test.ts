@@ -33,7 +33,10 @@ test.each([
   [{ weeks: '12', days: '7' }, { days: { code: 'numberOutOfRange', min: 0, max: 6 } }],
   [{ weeks: '12.5', days: '' }, { weeks: { code: 'numberOutOfRange', min: 0, max: 42 } }],
 ])('the age at scan %j is refused with its range', (gaAtScan, expectedErrors) => {
-  expect(evaluateDating(SCAN, { gaAtScan })).toEqual({ errors: expectedErrors, referenceDate: TODAY });
+  expect(evaluateDating(SCAN, { gaAtScan })).toEqual({
+    errors: expectedErrors,
+    referenceDate: TODAY,
+  });
 });
 
 test('a reference date before the LMP is an error on the reference field', () => {

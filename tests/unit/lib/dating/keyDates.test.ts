@@ -4,7 +4,11 @@ import { findNearestKeyDate, listKeyDates } from '@/lib/dating/keyDates';
 const DATING = { method: 'lmp', lmpDate: '2024-10-01' };
 
 test('an LMP of 2024-10-01 gives these windows', () => {
-  const windows = listKeyDates(DATING, '2025-03-02').map(({ id, startDate, endDate }) => [id, startDate, endDate]);
+  const windows = listKeyDates(DATING, '2025-03-02').map(({ id, startDate, endDate }) => [
+    id,
+    startDate,
+    endDate,
+  ]);
   expect(windows).toEqual([
     ['firstTrimesterScan', '2024-12-17', '2025-01-06'],
     ['anatomyScan', '2025-02-04', '2025-03-04'],

@@ -63,7 +63,10 @@ test.each([
   [createScan('2025-01-01', 97), 'replacesFirstTrimesterScan'],
   [createScan('2025-01-01', 98), undefined],
   [createScan('2025-02-20', 90), undefined],
-  [{ method: 'embryoTransfer', transferDate: '2024-11-01', embryoAgeDays: 5 }, 'replacesEmbryoTransfer'],
+  [
+    { method: 'embryoTransfer', transferDate: '2024-11-01', embryoAgeDays: 5 },
+    'replacesEmbryoTransfer',
+  ],
   [{ method: 'lmp', lmpDate: '2024-10-01' }, undefined],
 ])('replacing %j with a scan of 2025-02-20 gives the caution %s', (dating, expectedCaution) => {
   expect(getReplacementCaution(dating, createScan('2025-02-20', 140))).toBe(expectedCaution);

@@ -1,11 +1,19 @@
 import { buildDuplicateIndex, findDuplicate } from '@/lib/patients/duplicates';
 import { getInitials } from '@/lib/patients/getInitials';
 import { buildPatientList, filterPatientList, searchPatientList } from '@/lib/patients/patientList';
-import { createClosedPregnancy, createPatient, createPregnancy, createRecords, TODAY } from '../../../support/records';
+import {
+  createClosedPregnancy,
+  createPatient,
+  createPregnancy,
+  createRecords,
+  TODAY,
+} from '../../../support/records';
 
 /** Each row is a name, an optional LMP and an optional record number. */
 function buildList(...rows) {
-  const patients = rows.map(([fullName, , recordNumber]) => createPatient({ id: fullName, fullName, recordNumber }));
+  const patients = rows.map(([fullName, , recordNumber]) =>
+    createPatient({ id: fullName, fullName, recordNumber }),
+  );
   const pregnancies = rows
     .filter(([, lmpDate]) => lmpDate)
     .map(([fullName, lmpDate]) => createPregnancy({ id: fullName, patientId: fullName, lmpDate }));
@@ -17,7 +25,14 @@ function listNames(sections) {
 }
 
 test('bands run from post-term down to no active pregnancy', () => {
-  const sections = buildList(['A'], ['B', '2025-01-01'], ['C', '2024-10-01'], ['D', '2024-08-01'], ['E', '2024-06-01'], ['F', '2024-05-01']);
+  const sections = buildList(
+    ['A'],
+    ['B', '2025-01-01'],
+    ['C', '2024-10-01'],
+    ['D', '2024-08-01'],
+    ['E', '2024-06-01'],
+    ['F', '2024-05-01'],
+  );
   expect(sections.map(({ group }) => group)).toEqual([
     'postTerm',
     'term',
@@ -29,15 +44,25 @@ test('bands run from post-term down to no active pregnancy', () => {
 });
 
 test('within a band the higher GA comes first', () => {
-  expect(listNames(buildList(['Ana', '2024-10-02'], ['Zoe', '2024-10-01']))).toEqual(['Zoe', 'Ana']);
+  expect(listNames(buildList(['Ana', '2024-10-02'], ['Zoe', '2024-10-01']))).toEqual([
+    'Zoe',
+    'Ana',
+  ]);
 });
 
 test('equal GAs sort by name', () => {
-  expect(listNames(buildList(['Zoe', '2024-10-01'], ['Ana', '2024-10-01']))).toEqual(['Ana', 'Zoe']);
+  expect(listNames(buildList(['Zoe', '2024-10-01'], ['Ana', '2024-10-01']))).toEqual([
+    'Ana',
+    'Zoe',
+  ]);
 });
 
 test('names sort alphabetically whatever their case and accents', () => {
-  expect(listNames(buildList(['Zoe'], ['beatriz'], ['Álvarez']))).toEqual(['Álvarez', 'beatriz', 'Zoe']);
+  expect(listNames(buildList(['Zoe'], ['beatriz'], ['Álvarez']))).toEqual([
+    'Álvarez',
+    'beatriz',
+    'Zoe',
+  ]);
 });
 
 test('a closed pregnancy does not place a patient in a band', () => {
@@ -46,7 +71,10 @@ test('a closed pregnancy does not place a patient in a band', () => {
 });
 
 describe('search', () => {
-  const sections = buildList(['María José Núñez', undefined, 'HX-00452'], ['Siobhan O’Brien', undefined, '452']);
+  const sections = buildList(
+    ['María José Núñez', undefined, 'HX-00452'],
+    ['Siobhan O’Brien', undefined, '452'],
+  );
 
   test.each(['nunez maria', 'NÚÑEZ', 'Núñez, María', 'hx-00452', 'hx00452', '00452', 'jose 452'])(
     '"%s" finds only María José Núñez',
@@ -72,7 +100,13 @@ test.each([
   ['dueSoon', ['Due today', 'In 14 days']],
   ['pastDue', ['Due yesterday']],
 ])('the filter %s keeps %j', (filter, expectedNames) => {
-  const sections = buildList(['Due yesterday', '2024-05-25'], ['Due today', '2024-05-26'], ['In 14 days', '2024-06-09'], ['In 15 days', '2024-06-10'], ['Inactive']);
+  const sections = buildList(
+    ['Due yesterday', '2024-05-25'],
+    ['Due today', '2024-05-26'],
+    ['In 14 days', '2024-06-09'],
+    ['In 15 days', '2024-06-10'],
+    ['Inactive'],
+  );
   expect(listNames(filterPatientList(sections, filter))).toEqual(expectedNames);
 });
 

@@ -6,8 +6,13 @@ const INPUT = { fullName: 'Eva Gil', recordNumber: '', birthDate: undefined, not
 const FREE_CONTEXT = createContext({ isPro: false });
 
 test('a new patient is stored with a trimmed name and without empty fields', () => {
-  const result = addPatient('new', { ...INPUT, fullName: '  Eva Gil ' })(EMPTY_RECORDS, createContext());
-  expect(result.value.patients).toStrictEqual([{ id: 'new', fullName: 'Eva Gil', createdAt: NOW, updatedAt: NOW }]);
+  const result = addPatient('new', { ...INPUT, fullName: '  Eva Gil ' })(
+    EMPTY_RECORDS,
+    createContext(),
+  );
+  expect(result.value.patients).toStrictEqual([
+    { id: 'new', fullName: 'Eva Gil', createdAt: NOW, updatedAt: NOW },
+  ]);
 });
 
 test.each([

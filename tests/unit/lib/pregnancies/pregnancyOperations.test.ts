@@ -5,8 +5,18 @@ import {
   startPregnancy,
   updatePregnancy,
 } from '@/lib/pregnancies/pregnancyOperations';
-import { createDatingFromOutcome, getDefaultOutcomeDate, getOutcomeCaution } from '@/lib/pregnancies/pregnancyRules';
-import { createClosedPregnancy, createContext, createPregnancy, createRecords, TODAY } from '../../../support/records';
+import {
+  createDatingFromOutcome,
+  getDefaultOutcomeDate,
+  getOutcomeCaution,
+} from '@/lib/pregnancies/pregnancyRules';
+import {
+  createClosedPregnancy,
+  createContext,
+  createPregnancy,
+  createRecords,
+  TODAY,
+} from '../../../support/records';
 
 const TRANSFER = { method: 'embryoTransfer', transferDate: '2025-01-20', embryoAgeDays: 5 };
 const OUTCOME = { outcomeType: 'vaginal', outcomeDate: TODAY };
@@ -42,7 +52,9 @@ test('a lapsed user can start a pregnancy for a patient with none active', () =>
 });
 
 test('a changed due date keeps the previous one and the date of the change', () => {
-  expect(runOperation(updatePregnancy('g1', createLmpInput('2024-10-08')), createPregnancy())).toMatchObject({
+  expect(
+    runOperation(updatePregnancy('g1', createLmpInput('2024-10-08')), createPregnancy()),
+  ).toMatchObject({
     eddDate: '2025-07-15',
     previousEddDate: '2025-07-08',
     eddChangedOn: TODAY,
@@ -62,7 +74,10 @@ test('notes save on a pregnancy that is past 310 days', () => {
 
 test('typed notes over 10,000 characters are refused', () => {
   const operation = updatePregnancy('g1', createLmpInput('2024-10-01', 'a'.repeat(10_001)));
-  expect(runOperation(operation, createPregnancy()).inputError).toEqual({ code: 'tooLong', maxLength: 10_000 });
+  expect(runOperation(operation, createPregnancy()).inputError).toEqual({
+    code: 'tooLong',
+    maxLength: 10_000,
+  });
 });
 
 test('imported notes over 10,000 characters do not block an edit', () => {
@@ -75,7 +90,10 @@ test.each([
   ['2022-04-20', 'startAfterOutcome'],
   ['2021-06-12', 'outOfObstetricRange'],
 ])('redating a closed pregnancy to %s fails with %s', (lmpDate, code) => {
-  const error = runOperation(updatePregnancy('g0', createLmpInput(lmpDate)), createClosedPregnancy());
+  const error = runOperation(
+    updatePregnancy('g0', createLmpInput(lmpDate)),
+    createClosedPregnancy(),
+  );
   expect(error.inputError).toEqual({ code });
 });
 
@@ -99,7 +117,10 @@ test.each([
 });
 
 test('reopening clears the outcome', () => {
-  const { status, outcomeType, outcomeDate } = runOperation(reopenPregnancy('g0'), createClosedPregnancy());
+  const { status, outcomeType, outcomeDate } = runOperation(
+    reopenPregnancy('g0'),
+    createClosedPregnancy(),
+  );
   expect({ status, outcomeType, outcomeDate }).toEqual({ status: 'active' });
 });
 
@@ -111,7 +132,10 @@ test('reopening is refused while another pregnancy is active', () => {
 test('a past pregnancy is created closed beside an active one', () => {
   const input = { dating: createDatingFromOutcome('2022-04-19', 274), notes: '' };
   const operation = addPastPregnancy('p1', input, { ...OUTCOME, outcomeDate: '2022-04-19' });
-  expect(runOperation(operation, createPregnancy())).toMatchObject({ status: 'closed', eddDate: '2022-04-25' });
+  expect(runOperation(operation, createPregnancy())).toMatchObject({
+    status: 'closed',
+    eddDate: '2022-04-25',
+  });
 });
 
 test.each([

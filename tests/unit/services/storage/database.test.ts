@@ -16,7 +16,12 @@ describe.each(DEVICE_FACTORIES)('the recovery copy on %s', (_platform, createDev
 
   function restartApp() {
     jest.clearAllTimers();
-    return openDatabase({ storage: device.launch(), recoveryDirectory, generateId, getNow: () => new Date(NOW) });
+    return openDatabase({
+      storage: device.launch(),
+      recoveryDirectory,
+      generateId,
+      getNow: () => new Date(NOW),
+    });
   }
 
   async function saveWithCopy(database, records) {
@@ -102,7 +107,10 @@ describe.each(DEVICE_FACTORIES)('the recovery copy on %s', (_platform, createDev
     const database = await restartAfterWipe();
     const [{ fileName, backup }] = await database.readRecoveryCopies();
     await database.recoverRecords(backup, fileName);
-    expect((await restartApp()).initialState).toMatchObject({ records: createClinic(3), isReadable: true });
+    expect((await restartApp()).initialState).toMatchObject({
+      records: createClinic(3),
+      isReadable: true,
+    });
   });
 
   test("a deleted patient's name is in no key and no recovery file", async () => {

@@ -1,6 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { importRecords } from '@/lib/backup/importOperations';
-import { addPatient, deleteAllRecords, deletePatient, updatePatient } from '@/lib/patients/patientOperations';
+import {
+  addPatient,
+  deleteAllRecords,
+  deletePatient,
+  updatePatient,
+} from '@/lib/patients/patientOperations';
 import { createRecordStore } from '@/services/storage/recordStore';
 import { createClinic, createContext, createIdGenerator } from '../../../support/records';
 import { createIosDevice, DEVICE_FACTORIES } from '../../../support/storageDoubles';
@@ -32,12 +37,18 @@ const OPERATIONS = [
  */
 async function runWithFault(createDevice, clinic, operation, fault) {
   const device = createDevice();
-  if (clinic) await createRecordStore({ storage: device.launch(), generateId }).updateRecords(() => clinic);
+  if (clinic)
+    await createRecordStore({ storage: device.launch(), generateId }).updateRecords(() => clinic);
   const storage = device.launch({ fault });
   const store = createRecordStore({ storage, generateId });
   let allowedStates = [(await store.loadRecords()).records];
 
-  for (const step of [updatePatient('p2', INPUT), operation, operation, addPatient('last', INPUT)]) {
+  for (const step of [
+    updatePatient('p2', INPUT),
+    operation,
+    operation,
+    addPatient('last', INPUT),
+  ]) {
     const update = (records) => {
       const nextRecords = step(records, createContext()).value ?? records;
       if (!storage.process.hasCrashed) allowedStates.push(nextRecords);
@@ -61,8 +72,13 @@ describe.each(DEVICE_FACTORIES)('on %s', (_platform, createDevice) => {
           const { stepCount } = await runWithFault(createDevice, clinic, operation);
           const failedStepIndexes = [];
           for (let stepIndex = 0; stepIndex <= stepCount; stepIndex++) {
-            const { loaded, allowedStates } = await runWithFault(createDevice, clinic, operation, { kind, stepIndex });
-            const isAllowed = allowedStates.some((state) => isDeepStrictEqual(state, loaded.records));
+            const { loaded, allowedStates } = await runWithFault(createDevice, clinic, operation, {
+              kind,
+              stepIndex,
+            });
+            const isAllowed = allowedStates.some((state) =>
+              isDeepStrictEqual(state, loaded.records),
+            );
             if (!loaded.isReadable || !isAllowed) failedStepIndexes.push(stepIndex);
           }
           expect(failedStepIndexes).toEqual([]);
@@ -77,11 +93,16 @@ describe('the iOS double, written to without the guards', () => {
 
   test('tears a multiSet of two keys at a crash', async () => {
     const device = createIosDevice();
-    const createEntries = (text) => [['first', text], ['second', text]];
+    const createEntries = (text) => [
+      ['first', text],
+      ['second', text],
+    ];
     await device.launch().multiSet(createEntries(LONG_VALUE));
     const storage = device.launch({ fault: { kind: 'crash', stepIndex: 1 } });
     await Promise.allSettled([storage.multiSet(createEntries(`${LONG_VALUE}b`))]);
-    expect(await device.launch().getItem('first')).not.toBe(await device.launch().getItem('second'));
+    expect(await device.launch().getItem('first')).not.toBe(
+      await device.launch().getItem('second'),
+    );
   });
 
   test('loses a value that shrinks into the manifest at a crash', async () => {

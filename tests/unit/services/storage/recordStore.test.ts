@@ -63,7 +63,11 @@ describe.each(DEVICE_FACTORIES)('on %s', (_platform, createDevice) => {
   test('chunks are removed once a collection is small again', async () => {
     const device = await createDeviceWith(createClinic(200, LONG_NOTES));
     await openStore(device).updateRecords(() => createClinic(1));
-    expect((await device.launch().getAllKeys()).sort()).toEqual(['patients', 'pregnancies', 'writeId']);
+    expect((await device.launch().getAllKeys()).sort()).toEqual([
+      'patients',
+      'pregnancies',
+      'writeId',
+    ]);
   });
 
   test.each([
@@ -71,14 +75,17 @@ describe.each(DEVICE_FACTORIES)('on %s', (_platform, createDevice) => {
     ['an invalid record', '[{"id":"g1"}]'],
     ['an index of missing chunks', '{"chunkKeys":["chunk:a:0"],"recordCount":1}'],
     ['an orphan', JSON.stringify(createClinic(2).pregnancies)],
-  ])('pregnancies with %s start empty and make the store unreadable', async (_description, text) => {
-    const device = await createDeviceWith(createClinic(1));
-    await device.launch().multiSet([['pregnancies', text]]);
-    expect(await openStore(device).loadRecords()).toEqual({
-      records: { patients: createClinic(1).patients, pregnancies: [] },
-      isReadable: false,
-    });
-  });
+  ])(
+    'pregnancies with %s start empty and make the store unreadable',
+    async (_description, text) => {
+      const device = await createDeviceWith(createClinic(1));
+      await device.launch().multiSet([['pregnancies', text]]);
+      expect(await openStore(device).loadRecords()).toEqual({
+        records: { patients: createClinic(1).patients, pregnancies: [] },
+        isReadable: false,
+      });
+    },
+  );
 
   test('only one of the two collection keys makes the store unreadable', async () => {
     const device = await createDeviceWith(createClinic(1));
@@ -89,11 +96,16 @@ describe.each(DEVICE_FACTORIES)('on %s', (_platform, createDevice) => {
   test.each([
     ['a record update', (store) => store.updateRecords(appendPatient('a'))],
     ['a settings write', (store) => store.writePreference('settings', {})],
-  ])('after a failed read, %s is refused and the next launch has everything', async (_description, write) => {
-    const device = await createDeviceWith(createClinic(3));
-    await expect(write(openStore(device, { unreadableKeys: ['patients'] }))).rejects.toThrow(StoreUnreadableError);
-    expect((await openStore(device).loadRecords()).records).toEqual(createClinic(3));
-  });
+  ])(
+    'after a failed read, %s is refused and the next launch has everything',
+    async (_description, write) => {
+      const device = await createDeviceWith(createClinic(3));
+      await expect(write(openStore(device, { unreadableKeys: ['patients'] }))).rejects.toThrow(
+        StoreUnreadableError,
+      );
+      expect((await openStore(device).loadRecords()).records).toEqual(createClinic(3));
+    },
+  );
 
   test('a recovery keeps the readable raw text under another key', async () => {
     const device = await createDeviceWith(createClinic(1));
