@@ -34,6 +34,13 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   ...commonConfig,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // Screens are tested as they ship: through the React Compiler.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/tests/{acceptance,screens,device}/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: [

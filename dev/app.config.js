@@ -1,6 +1,6 @@
 const { expo } = require('../app.json');
 
-const { name, slug, version, scheme, orientation, userInterfaceStyle } = expo;
+const { name, slug, version, scheme, orientation, userInterfaceStyle, experiments } = expo;
 
 module.exports = {
   name,
@@ -9,6 +9,7 @@ module.exports = {
   scheme,
   orientation,
   userInterfaceStyle,
+  experiments,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },
 };

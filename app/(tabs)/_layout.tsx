@@ -3,12 +3,9 @@ import { TabBar } from '@/components/shell/TabBar';
 
 export default function TabsLayout() {
   return (
-    <Tabs
-      backBehavior="history"
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <Tabs.Screen name="patients" />
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {/* Android's back button leads to the first tab, and from there out of the app. */}
+      <Tabs.Screen name="calculator" />
     </Tabs>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, useMemo, useState } from 'react';
+import { createContext, type PropsWithChildren, useState } from 'react';
 import { type DateEntry, EMPTY_DATE_ENTRY } from '@/lib/date/dateEntry';
 import { type DatingDraft, EMPTY_DATING_DRAFT } from '@/lib/dating/datingDraft';
 import { type Calculation, evaluateCalculation } from '@/lib/dating/evaluateCalculation';
@@ -7,7 +7,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 type CalculatorContextValue = {
   draft: DatingDraft;
-  setDraft: (draft: DatingDraft) => void;
+  updateDraft: (changes: Partial<DatingDraft>) => void;
   /** Empty while the reference date follows today. */
   referenceEntry: DateEntry;
   setReferenceEntry: (entry: DateEntry) => void;
@@ -23,14 +23,24 @@ export function CalculatorProvider({ children }: PropsWithChildren) {
   const [draft, setDraft] = useState(EMPTY_DATING_DRAFT);
   const [referenceEntry, setReferenceEntry] = useState(EMPTY_DATE_ENTRY);
 
-  const value = useMemo(() => {
-    function clearCalculator() {
-      setDraft({ ...EMPTY_DATING_DRAFT, method: draft.method, crlFormula: draft.crlFormula });
-      setReferenceEntry(EMPTY_DATE_ENTRY);
-    }
-    const calculation = evaluateCalculation(draft, referenceEntry, today);
-    return { draft, setDraft, referenceEntry, setReferenceEntry, calculation, clearCalculator };
-  }, [draft, referenceEntry, today]);
+  function updateDraft(changes: Partial<DatingDraft>) {
+    setDraft((current) => ({ ...current, ...changes }));
+  }
+
+  function clearCalculator() {
+    setDraft(({ method, crlFormula }) => ({ ...EMPTY_DATING_DRAFT, method, crlFormula }));
+    setReferenceEntry(EMPTY_DATE_ENTRY);
+  }
+
+  const calculation = evaluateCalculation(draft, referenceEntry, today);
+  const value = {
+    draft,
+    updateDraft,
+    referenceEntry,
+    setReferenceEntry,
+    calculation,
+    clearCalculator,
+  };
 
   return <CalculatorContext value={value}>{children}</CalculatorContext>;
 }

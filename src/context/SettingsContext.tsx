@@ -2,6 +2,7 @@ import {
   createContext,
   type PropsWithChildren,
   useCallback,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -25,16 +26,19 @@ type SettingsContextValue = {
 
 const SettingsContext = createContext<SettingsContextValue | undefined>(undefined);
 
-function getInitialSettings({ initialState }: Database, locale: DeviceLocale): Settings {
-  const { settings, isReadable } = initialState;
-  // Lost settings may have had the lock on, and the lock must not fail open.
-  const appLockEnabled = settings.isUnreadable || !isReadable;
-  return settings.value ?? { ...createDefaultSettings(locale), appLockEnabled };
+function areSettingsLost({ initialState: { settings, isReadable } }: Database): boolean {
+  return settings.isUnreadable || (!settings.value && !isReadable);
 }
 
-function getInitialNotice({ initialState }: Database): SettingsNotice | undefined {
-  const { settings, entitlement } = initialState;
-  return settings.isUnreadable || entitlement.isUnreadable ? 'preferencesReset' : undefined;
+function getInitialSettings(database: Database, locale: DeviceLocale): Settings {
+  // Lost settings may have had the lock on, and the lock must not fail open.
+  const defaults = { ...createDefaultSettings(locale), appLockEnabled: areSettingsLost(database) };
+  return database.initialState.settings.value ?? defaults;
+}
+
+function getInitialNotice(database: Database): SettingsNotice | undefined {
+  const isReset = areSettingsLost(database) || database.initialState.entitlement.isUnreadable;
+  return isReset ? 'preferencesReset' : undefined;
 }
 
 export function SettingsProvider({ children }: PropsWithChildren) {
@@ -58,6 +62,11 @@ export function SettingsProvider({ children }: PropsWithChildren) {
     },
     [database],
   );
+
+  // On iOS the next write turns an unreadable key into an absent one, which would open unlocked.
+  useEffect(() => {
+    if (database.initialState.settings.isUnreadable) updateSettings({});
+  }, [database, updateSettings]);
 
   const value = useMemo(
     () => ({ settings, updateSettings, notice, setNotice }),

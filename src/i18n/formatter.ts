@@ -7,6 +7,7 @@ import type { ClinicalRecords } from '@/lib/records/types';
 import type { Dictionary } from './en';
 
 const ABBREVIATION_LENGTH = 3;
+const ABBREVIATED_GA_PATTERN = /\b(\d+)[ws] (\d)d\b/g;
 /** Stands in for a GA that is unknown or negative. */
 export const NO_VALUE = '—';
 
@@ -45,10 +46,11 @@ export function createFormatter(t: Dictionary, dateFormat: DateFormat) {
     return gaDays < 0 ? NO_VALUE : t.ga.abbreviated(weeks, days);
   }
 
-  /** Whole words, for screen readers. */
-  function formatSpokenGa(gaDays: number): string {
-    const { weeks, days } = splitGaDays(gaDays);
-    return gaDays < 0 ? NO_VALUE : t.ga.spoken(weeks, days);
+  /** Rewrites each abbreviated GA in `text` in whole words, for screen readers. */
+  function formatForSpeech(text: string): string {
+    return text.replace(ABBREVIATED_GA_PATTERN, (_match, weeks: string, days: string) =>
+      t.ga.spoken(Number(weeks), Number(days)),
+    );
   }
 
   /** Both ends are inclusive. With no `endGaDays` the range is open. */
@@ -95,7 +97,7 @@ export function createFormatter(t: Dictionary, dateFormat: DateFormat) {
     formatNamedDate,
     formatDayHeading,
     formatGa,
-    formatSpokenGa,
+    formatForSpeech,
     formatGaRange,
     formatDating,
     formatCounts,

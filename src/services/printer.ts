@@ -9,10 +9,13 @@ export type PrinterService = {
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
+/** In points. Android takes its margins from the page's `@page` rule. */
+const IOS_MARGINS = { top: 24, right: 24, bottom: 24, left: 24 };
+
 export const devicePrinter: PrinterService = {
   async printHtml(html) {
     try {
-      await printAsync({ html });
+      await printAsync({ html, margins: IOS_MARGINS });
     } catch (error) {
       const isCancelled =
         error instanceof Error && 'code' in error && error.code === PRINT_CANCELLED_CODE;
@@ -21,7 +24,7 @@ export const devicePrinter: PrinterService = {
   },
 
   async sharePdf(html) {
-    const { uri } = await printToFileAsync({ html });
+    const { uri } = await printToFileAsync({ html, margins: IOS_MARGINS });
     await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 };

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { createRecords } from '../support/records';
 import { createPhone, launchApp, renderApp, screen } from '../support/renderApp';
 
@@ -22,6 +23,11 @@ test('after the disclaimer is accepted, the next launch opens the calculator', a
   await app.user.press('I understand');
   await app.restart('/');
   expect(screen.getByRole('heading', { name: 'Calculator' })).toBeOnTheScreen();
+});
+
+test("Android's back button has no screen below the one that the app opens on", async () => {
+  await renderApp('/');
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('Settings reopens the disclaimer', async () => {

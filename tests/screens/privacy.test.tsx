@@ -1,5 +1,13 @@
 import { createRecords } from '../support/records';
-import { advanceTime, PRO, renderApp, screen, selectFile } from '../support/renderApp';
+import {
+  advanceTime,
+  createPhone,
+  launchApp,
+  PRO,
+  renderApp,
+  screen,
+  selectFile,
+} from '../support/renderApp';
 
 const LOCK_TITLE = 'Gestara is locked';
 const LOCKED_PHONE = { records: createRecords(), settings: { appLockEnabled: true } };
@@ -70,6 +78,13 @@ describe('the app lock', () => {
 
   test('is closed when the settings are unreadable', async () => {
     await renderApp('/patients', { rawValues: { settings: '{' }, acceptsAuthentication: false });
+    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+  });
+
+  test('is still closed on the launch after a failed read of the settings', async () => {
+    const phone = await createPhone({ ...LOCKED_PHONE, acceptsAuthentication: false });
+    const app = await launchApp(phone, '/patients', { unreadableKeys: ['settings'] });
+    await app.restart('/patients');
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
   });
 

@@ -10,7 +10,7 @@ import { RedatingCard } from './RedatingCard';
 type ActiveDatingSectionProps = {
   draft: DatingDraft;
   evaluation: DatingEvaluation;
-  onChange: (draft: DatingDraft) => void;
+  onChange: (changes: Partial<DatingDraft>) => void;
   isScanComparison?: boolean;
 };
 

@@ -27,7 +27,6 @@ function ComparisonLmpField({ draft, errors, onChange }: DatingInputProps) {
   const { comparisonLmp } = draft;
   const toggleField = () =>
     onChange({
-      ...draft,
       comparisonLmp: comparisonLmp ? undefined : EMPTY_DATE_ENTRY,
       redatingChoice: undefined,
     });
@@ -40,7 +39,7 @@ function ComparisonLmpField({ draft, errors, onChange }: DatingInputProps) {
           entry={comparisonLmp}
           error={errors.comparisonLmp}
           minInferredDate={getMinInferredDatingDate('lmp', today)}
-          onChange={(entry) => onChange({ ...draft, comparisonLmp: entry })}
+          onChange={(entry) => onChange({ comparisonLmp: entry })}
         />
       )}
       <Column style={styles.link}>
@@ -71,7 +70,7 @@ export function DatingFields(props: DatingFieldsProps) {
           values={DATING_METHODS}
           selectedValue={method}
           getLabel={(value) => t.dating.methods[value]}
-          onChange={(value) => onChange({ ...draft, method: value })}
+          onChange={(value) => onChange({ method: value })}
         />
       )}
       <AdaptiveRow>
@@ -82,7 +81,7 @@ export function DatingFields(props: DatingFieldsProps) {
           error={errors.date}
           allowsFuture={method === 'knownDueDate'}
           minInferredDate={isClosedPregnancy ? undefined : getMinInferredDatingDate(method, today)}
-          onChange={(entry) => onChange({ ...draft, dates: { ...draft.dates, [method]: entry } })}
+          onChange={(entry) => onChange({ dates: { ...draft.dates, [method]: entry } })}
         />
         {companionField}
       </AdaptiveRow>
@@ -96,7 +95,7 @@ export function DatingFields(props: DatingFieldsProps) {
           values={EMBRYO_AGES_DAYS}
           selectedValue={draft.embryoAgeDays}
           getLabel={t.dating.embryoDay}
-          onChange={(embryoAgeDays) => onChange({ ...draft, embryoAgeDays })}
+          onChange={(embryoAgeDays) => onChange({ embryoAgeDays })}
         />
       )}
     </Column>

@@ -23,7 +23,7 @@ type DatingPreviewProps = {
 
 /** A form's live result: the GA on `date`, and the due date. */
 export function DatingPreview({ label, dating, date }: DatingPreviewProps) {
-  const { t, formatGa, formatSpokenGa, formatDate, formatNamedDate } = useI18n();
+  const { t, formatGa, formatDate, formatNamedDate } = useI18n();
   const gaDays = dating && date && calculateGaDays(dating, date);
   const dueDate = dating && calculateDueDate(dating);
   return (
@@ -32,9 +32,7 @@ export function DatingPreview({ label, dating, date }: DatingPreviewProps) {
         <Text color="textSecondary">{t.ga.previewHint}</Text>
       ) : (
         <SpreadRow>
-          <Text variant="title" aria-label={formatSpokenGa(gaDays)}>
-            {formatGa(gaDays)}
-          </Text>
+          <Text variant="title">{formatGa(gaDays)}</Text>
           <StageBadge gaDays={gaDays} />
         </SpreadRow>
       )}

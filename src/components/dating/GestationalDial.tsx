@@ -75,7 +75,7 @@ const DialScale = memo(function DialScale({ sweepDays }: { sweepDays: SharedValu
 /** A half circle from 0 to 44 weeks in the five bands, filled up to `gaDays`. */
 export function GestationalDial({ gaDays }: { gaDays: number }) {
   const { colors } = useTheme();
-  const { formatGa, formatSpokenGa } = useI18n();
+  const { formatGa } = useI18n();
   const isNarrow = useIsNarrowLayout();
   const sweepDays = useSharedValue(0);
   const markerProps = useAnimatedProps(() => {
@@ -110,7 +110,6 @@ export function GestationalDial({ gaDays }: { gaDays: number }) {
           role="heading"
           variant="display"
           maxFontSizeMultiplier={1}
-          aria-label={formatSpokenGa(gaDays)}
           style={!hasBadgeInside && styles.gaWithoutBadge}
         >
           {formatGa(gaDays)}

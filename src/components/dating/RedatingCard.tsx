@@ -52,7 +52,7 @@ export function RedatingCard(props: DatingInputProps & { comparison: LmpAndScan 
         ]}
         selectedValue={draft.redatingChoice}
         error={errors.redatingChoice}
-        onChange={(redatingChoice) => onChange({ ...draft, redatingChoice })}
+        onChange={(redatingChoice) => onChange({ redatingChoice })}
       />
     </Card>
   );

@@ -12,7 +12,7 @@ import { GaFields } from './GaFields';
 export type DatingInputProps = {
   draft: DatingDraft;
   errors: DatingEvaluation['errors'];
-  onChange: (draft: DatingDraft) => void;
+  onChange: (changes: Partial<DatingDraft>) => void;
 };
 
 function CrlFields({ draft, errors, onChange }: DatingInputProps) {
@@ -27,14 +27,14 @@ function CrlFields({ draft, errors, onChange }: DatingInputProps) {
         placeholder={`${min} – ${max}`}
         inputMode="decimal"
         selectTextOnFocus
-        onChangeText={(crlText) => onChange({ ...draft, crlText })}
+        onChangeText={(crlText) => onChange({ crlText })}
         hint={gaDays === undefined ? '' : t.dating.gaAtScan(formatGa(gaDays))}
         error={errors.crl}
         trailing={
           <Button
             variant="text"
             label={t.dating.useWeeks}
-            onPress={() => onChange({ ...draft, scanMeasure: 'ga' })}
+            onPress={() => onChange({ scanMeasure: 'ga' })}
           />
         }
       />
@@ -43,7 +43,7 @@ function CrlFields({ draft, errors, onChange }: DatingInputProps) {
         values={CRL_FORMULAS}
         selectedValue={draft.crlFormula}
         getLabel={(formula) => t.dating.formulas[formula]}
-        onChange={(crlFormula) => onChange({ ...draft, crlFormula })}
+        onChange={(crlFormula) => onChange({ crlFormula })}
       />
     </Column>
   );
@@ -58,14 +58,14 @@ export function ScanFields(props: DatingInputProps) {
 
   const crlAction = {
     label: t.dating.useCrl,
-    onPress: () => onChange({ ...draft, scanMeasure: 'crl' }),
+    onPress: () => onChange({ scanMeasure: 'crl' }),
   };
   return (
     <Column>
       <GaFields
         entry={draft.gaAtScan}
         errors={errors}
-        onChange={(gaAtScan) => onChange({ ...draft, gaAtScan })}
+        onChange={(gaAtScan) => onChange({ gaAtScan })}
       >
         {!isNarrow && <Button variant="secondary" {...crlAction} />}
       </GaFields>

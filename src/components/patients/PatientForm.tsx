@@ -99,7 +99,9 @@ export function PatientForm({ patient, initialDating, onSaved = closeScreen }: P
           <ActiveDatingSection
             draft={values.datingDraft}
             evaluation={datingEvaluation}
-            onChange={(datingDraft) => updateValues({ datingDraft })}
+            onChange={(changes) =>
+              updateValues({ datingDraft: { ...values.datingDraft, ...changes } })
+            }
           />
         </>
       )}

@@ -13,6 +13,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { CONTENT_BOTTOM_PADDING, ScreenFrame } from '../ui/Screen';
 import { SectionTitle } from '../ui/SectionTitle';
 
+/** Rows this far beyond each edge stay mounted, and each one adds to the cost of a keystroke. */
+const DRAW_DISTANCE = 125;
+
 type ListItem = PatientSection | PatientListEntry;
 
 function isRow(item: ListItem | undefined): item is PatientListEntry {
@@ -100,6 +103,7 @@ export function PatientList(props: PatientListProps) {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

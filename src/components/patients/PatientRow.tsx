@@ -34,12 +34,12 @@ function useStatusBadge(gaDays: number | undefined) {
 
 export function PatientRow({ entry: { patient, pregnancy }, ...pressableProps }: PatientRowProps) {
   const styles = useStyles();
-  const { t, formatGa, formatSpokenGa, formatDate } = useI18n();
+  const { t, formatGa, formatForSpeech, formatDate } = useI18n();
   const isNarrow = useIsNarrowLayout();
   const badge = useStatusBadge(pregnancy?.gaDays);
   const color = pregnancy ? getBand(pregnancy.gaDays) : 'textSecondary';
   const dueDate = pregnancy && t.ga.edd(formatDate(pregnancy.eddDate));
-  const spokenGa = pregnancy && formatSpokenGa(pregnancy.gaDays);
+  const spokenGa = pregnancy && formatForSpeech(formatGa(pregnancy.gaDays));
 
   return (
     <Pressable

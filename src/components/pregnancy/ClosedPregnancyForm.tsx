@@ -58,7 +58,7 @@ export function ClosedPregnancyForm({ patient, pregnancy }: PregnancyWithPatient
         isClosedPregnancy
         draft={values.draft}
         errors={evaluation.datingErrors}
-        onChange={(draft) => updateValues({ draft })}
+        onChange={(changes) => updateValues({ draft: { ...values.draft, ...changes } })}
       />
       <DatingPreview
         label={t.outcome.gaAtOutcome}

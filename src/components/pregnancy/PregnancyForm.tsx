@@ -63,7 +63,7 @@ export function PregnancyForm({ patient, pregnancy }: { patient: Patient; pregna
       <ActiveDatingSection
         draft={draft}
         evaluation={evaluation}
-        onChange={(value) => form.updateValues({ draft: value })}
+        onChange={(changes) => form.updateValues({ draft: { ...draft, ...changes } })}
       />
       <NotesField
         value={notes}

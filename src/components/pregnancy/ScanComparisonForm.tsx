@@ -57,7 +57,7 @@ export function ScanComparisonForm({ patient, pregnancy, lmpDate }: ScanComparis
         isScanComparison
         draft={draft}
         evaluation={evaluation}
-        onChange={(value) => form.updateValues({ draft: value })}
+        onChange={(changes) => form.updateValues({ draft: { ...draft, ...changes } })}
       />
     </FormScreen>
   );

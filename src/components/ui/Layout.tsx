@@ -9,13 +9,21 @@ type StackProps = ViewProps & {
   isFlexible?: boolean;
   /** Centres its children in the free height of its parent. */
   isCentered?: boolean;
+  /** Keeps its children mounted, but out of the layout and of the accessibility tree. */
+  isHidden?: boolean;
 };
 
-export function Column({ gap, isFlexible, isCentered, style, ...props }: StackProps) {
+export function Column({ gap, isFlexible, isCentered, isHidden, style, ...props }: StackProps) {
   const gapStyle = gap && { gap: SPACING[gap] };
   return (
     <View
-      style={[gapStyle, isFlexible && styles.flexible, isCentered && styles.centered, style]}
+      style={[
+        gapStyle,
+        isFlexible && styles.flexible,
+        isCentered && styles.centered,
+        isHidden && styles.hidden,
+        style,
+      ]}
       {...props}
     />
   );
@@ -45,6 +53,7 @@ export function AdaptiveRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },
+  hidden: { display: 'none' },
   centered: { flexGrow: 1, justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
   spread: { justifyContent: 'space-between', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: 2 },

@@ -53,13 +53,13 @@ type ActionRowProps = RowContentProps & {
 
 export function ActionRow({ onPress, isDisabled, isLocked, ...content }: ActionRowProps) {
   const styles = useStyles();
-  const { t } = useI18n();
+  const { t, formatForSpeech } = useI18n();
   const chevron = !isDisabled && <Icon name="chevron-forward" color="textSecondary" size={18} />;
   return (
     <Pressable
       role="button"
       aria-label={isLocked ? t.common.needsPro(content.title) : content.title}
-      accessibilityHint={content.subtitle}
+      accessibilityHint={content.subtitle && formatForSpeech(content.subtitle)}
       disabled={isDisabled}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}

@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { ColorName } from '@/theme/colors';
 import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
@@ -11,8 +12,12 @@ type TextProps = NativeTextProps & {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const { formatForSpeech } = useI18n();
+  const spokenText =
+    typeof props.children === 'string' ? formatForSpeech(props.children) : undefined;
   return (
     <NativeText
+      aria-label={spokenText === props.children ? undefined : spokenText}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
       {...props}

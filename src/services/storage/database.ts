@@ -35,8 +35,13 @@ export async function openDatabase(dependencies: DatabaseDependencies) {
     settings: await readPreference(storage, 'settings', settingsSchema),
     entitlement: await readPreference(storage, 'entitlement', cachedEntitlementSchema),
   };
-  // The last run may have ended before its copy was written, and iOS can purge the copy.
-  if (initialState.isReadable) scheduler.scheduleWrite();
+  if (initialState.isReadable) {
+    // The last run may have ended before it wrote its copy. That can wait for the background,
+    // where nobody notices the write. A copy that iOS has purged cannot.
+    const hasCopy = await files.hasCopy('current').catch(() => false);
+    if (hasCopy) scheduler.markStale();
+    else scheduler.scheduleWrite();
+  }
 
   async function updateRecords(update: RecordUpdate): Promise<ClinicalRecords> {
     const records = await store.updateRecords(update);

@@ -9,9 +9,14 @@ export function createRecoveryScheduler(writeCopy: () => Promise<void>) {
     clearTimeout(timer);
   }
 
+  /** The next flush writes the copy. */
+  function markStale(): void {
+    isCopyStale = true;
+  }
+
   function scheduleWrite(): void {
     cancelWrite();
-    isCopyStale = true;
+    markStale();
     timer = setTimeout(flushWrite, RECOVERY_COPY_DELAY_MS);
   }
 
@@ -27,5 +32,5 @@ export function createRecoveryScheduler(writeCopy: () => Promise<void>) {
     }
   }
 
-  return { scheduleWrite, flushWrite, cancelWrite };
+  return { markStale, scheduleWrite, flushWrite, cancelWrite };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { serializeBackup } from '@/lib/backup/backupFormat';
 import { importRecords } from '@/lib/backup/importOperations';
 import { mergeRecords } from '@/lib/backup/mergeRecords';

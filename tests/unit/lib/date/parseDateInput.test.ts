@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatNumericDate } from '@/lib/date/dateFormat';
 import { parseDateInput } from '@/lib/date/parseDateInput';
 import { anyDate } from '../../../support/arbitraries';

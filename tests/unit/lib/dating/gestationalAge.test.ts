@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '@/lib/date/calendarDate';
 import { getBand, getStage, getTrimester, needsStatusReview } from '@/lib/dating/bands';
 import { calculateDateAtGa, calculateDueDate, calculateGaDays } from '@/lib/dating/gestationalAge';
