@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
-import { type ColorName, getTintedSurface } from '@/theme/colors';
+import { type ColorName, createTint, getTintedSurface } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -16,14 +16,12 @@ type BadgeProps = {
 
 export function Badge({ label, color = 'primary', icon, accessibilityLabel, isSmall }: BadgeProps) {
   const { colors } = useTheme();
+  const colorStyle = {
+    backgroundColor: getTintedSurface(colors, color),
+    borderColor: createTint(colors[color]),
+  };
   return (
-    <View
-      style={[
-        styles.badge,
-        isSmall && styles.small,
-        { backgroundColor: getTintedSurface(colors, color) },
-      ]}
-    >
+    <View style={[styles.badge, isSmall && styles.small, colorStyle]}>
       {icon && <Icon name={icon} color={color} size={12} />}
       <Text
         variant="captionBold"
@@ -48,10 +46,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderWidth: 1,
     borderRadius: RADII.pill,
   },
-  small: { paddingHorizontal: 7, paddingVertical: 1 },
+  small: { paddingHorizontal: 6, paddingVertical: 0 },
   label: { flexShrink: 1 },
 });
