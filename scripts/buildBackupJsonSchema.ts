@@ -12,6 +12,10 @@ const PATTERNS_BY_CHECK = new Map<unknown, string>([
   [isTimestampText, TIMESTAMP_PATTERN.source],
 ]);
 
+const eddDateSchema = v.optional(
+  v.pipe(v.unknown(), v.description('Written as YYYY-MM-DD. Ignored and recomputed on import.')),
+);
+
 const CONVERSION_CONFIG: ConversionConfig = {
   ignoreActions: ['transform'],
   overrideAction({ valibotAction, jsonSchema }) {
@@ -26,7 +30,7 @@ export function buildBackupJsonSchema(): JsonSchema {
   const schema = v.object({
     ...backupEnvelopeSchema.entries,
     patients: v.array(patientSchema),
-    pregnancies: v.array(pregnancySchema),
+    pregnancies: v.array(v.object({ ...pregnancySchema.entries, eddDate: eddDateSchema })),
   });
   return { title: 'Gestara backup, format version 1', ...toJsonSchema(schema, CONVERSION_CONFIG) };
 }

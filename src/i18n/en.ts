@@ -241,6 +241,7 @@ export const en = {
     limit: (count: number, limit: number) => `${count} of ${limit} patients`,
     add: 'Add patient',
     search: 'Search name or record number',
+    searchPlaceholder: 'Name or record number',
     clearSearch: 'Clear search',
     filter: 'Filter',
     filters: { all: 'All', dueSoon: 'Due in 14 days', pastDue: 'Past due date' },
@@ -270,7 +271,7 @@ export const en = {
     deleteMessage: (name: string, pregnancyCount: number) =>
       pregnancyCount === 0
         ? `${name} will be deleted from this phone. This cannot be undone.`
-        : `${name} and her ${formatPregnancies(pregnancyCount)} will be deleted from this phone. This cannot be undone.`,
+        : `${name} and her ${pregnancyCount === 1 ? 'pregnancy' : formatPregnancies(pregnancyCount)} will be deleted from this phone. This cannot be undone.`,
     deleted: 'Patient deleted',
   },
   pregnancy: {

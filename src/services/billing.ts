@@ -20,7 +20,7 @@ export class BillingError extends Error {
   }
 }
 
-export const BILLING_TIMEOUT_MS = 8000;
+const BILLING_TIMEOUT_MS = 8000;
 
 /** Any rejection that is not a `BillingError` counts as a store that could not be reached. */
 export function getBillingErrorCode(error: unknown): BillingErrorCode {

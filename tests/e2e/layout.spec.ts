@@ -41,6 +41,30 @@ test('the number of mounted rows does not grow with the list', async ({ page }) 
   expect(await rows.count()).toBeLessThan(40);
 });
 
+for (const width of [320, 359, 360, 375, 385]) {
+  test(`no date is clipped at ${width} wide`, async ({ page }) => {
+    const user = createUser(page);
+    const listClippedTexts = () =>
+      page
+        .locator('input, [dir=auto]')
+        .filter({ visible: true })
+        .evaluateAll((elements) =>
+          elements
+            .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth)
+            .map((element) => element.value ?? element.textContent),
+        );
+    await page.setViewportSize({ width, height: 800 });
+    // Zeros are the widest digits.
+    await user.open('/calculator', { clinic: 'demo', language: 'es', today: '2030-06-06' });
+    await user.choose('FPP');
+    await user.fill('FPP conocida', '06092030');
+    const calculatorTexts = await listClippedTexts();
+    await user.press('Fechas clave');
+    await user.findField('Se cumple el').waitFor();
+    expect([...calculatorTexts, ...(await listClippedTexts())]).toEqual([]);
+  });
+}
+
 test('tapping outside a sheet dismisses it', async ({ page }) => {
   const user = createUser(page);
   await user.open('/settings', { clinic: 'demo' });

@@ -30,8 +30,9 @@ function doubleTextSize(page) {
       const size = parseFloat(fontSize);
       const isFixed =
         fontFamily.includes('ionicons') || size > 40 || /^\p{Lu}{2}$/u.test(element.textContent);
-      const isLimited = size === 28 || element.closest('[role=tab]');
-      const scale = isFixed ? 1 : isLimited ? 1.25 : 2;
+      const isLimited =
+        size >= 28 || element.closest('[role=tab]') || /^(Pro|\d+\/10)$/.test(element.textContent);
+      const scale = [isFixed && 1, isLimited && 1.25, size >= 20 && 1.6, 2].find(Boolean);
       return { fontSize: `${size * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` };
     });
     texts.forEach((element, index) => Object.assign(element.style, styles[index]));

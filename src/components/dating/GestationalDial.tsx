@@ -11,7 +11,7 @@ import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { getBand } from '@/lib/dating/bands';
+import { BAND_START_DAYS, getBand } from '@/lib/dating/bands';
 import { DURATIONS_MS, SPACING } from '@/theme/metrics';
 import { FONTS } from '@/theme/typography';
 import { Text } from '../ui/Text';
@@ -90,7 +90,7 @@ export function GestationalDial({ gaDays }: { gaDays: number }) {
   }, [gaDays, sweepDays]);
 
   // One badge fits inside the dial. Two badges, or larger text, go below it.
-  const hasBadgeInside = !isNarrow && getBand(gaDays).endsWith('Trimester');
+  const hasBadgeInside = !isNarrow && gaDays < BAND_START_DAYS.term;
   return (
     <View style={styles.container}>
       <View style={styles.dial}>

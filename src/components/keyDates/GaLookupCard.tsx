@@ -13,6 +13,8 @@ import { DateField } from '../ui/DateField';
 import { AdaptiveRow } from '../ui/Layout';
 import { Caption } from '../ui/Text';
 
+/** Inside a card, a date field needs a wider screen than usual to share its row. */
+const MIN_SINGLE_ROW_WIDTH = 385;
 const INITIAL_LOOKUP: GaLookup = { ga: createGaEntry(TERM_STAGE_START_DAYS.fullTerm) };
 
 /** Answers both "when is 39w 0d?" and "what is the GA on this date?". */
@@ -30,7 +32,7 @@ export function GaLookupCard({ dating }: { dating: Dating }) {
 
   return (
     <Card>
-      <AdaptiveRow>
+      <AdaptiveRow minScreenWidth={MIN_SINGLE_ROW_WIDTH}>
         <GaFields entry={gaEntry} errors={gaErrors} onChange={(ga) => setLookup({ ga })} />
         <DateField
           label={t.keyDates.fallsOn}

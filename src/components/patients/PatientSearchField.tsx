@@ -6,11 +6,11 @@ import { InputBox } from '../ui/TextField';
 type PatientSearchFieldProps = { query: string; onChange: (query: string) => void };
 
 export function PatientSearchField({ query, onChange }: PatientSearchFieldProps) {
-  const { search, clearSearch } = useI18n().t.patients;
+  const { search, searchPlaceholder, clearSearch } = useI18n().t.patients;
   return (
     <InputBox
       label={search}
-      placeholder={search}
+      placeholder={searchPlaceholder}
       value={query}
       onChangeText={onChange}
       autoCapitalize="none"

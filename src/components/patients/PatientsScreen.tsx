@@ -42,6 +42,7 @@ function PatientsHeader({ sections, onAdd }: HeaderProps) {
           {!isPro && (
             <Badge
               label={`${patientCount}/${FREE_PATIENT_LIMIT}`}
+              hasLimitedScale
               accessibilityLabel={t.patients.limit(patientCount, FREE_PATIENT_LIMIT)}
               color={patientCount < FREE_PATIENT_LIMIT ? 'primary' : 'warning'}
             />

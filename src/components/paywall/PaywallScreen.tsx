@@ -2,9 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useEntitlement } from '@/context/EntitlementContext';
 import { useI18n } from '@/context/I18nContext';
-import { useServices } from '@/context/ServicesContext';
 import { closeScreen } from '@/hooks/navigation';
-import { type BillingProblem, useBillingRequests } from '@/hooks/useBillingRequests';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useOffers } from '@/hooks/useOffers';
 import type { PaywallReason } from '@/hooks/useProGate';
@@ -18,29 +16,15 @@ import { Notice } from '../ui/Notice';
 import { Progress } from '../ui/Progress';
 import { Screen } from '../ui/Screen';
 import { CloseButton, ScreenHeader } from '../ui/ScreenHeader';
+import { PaywallActions } from './PaywallActions';
 import { ProFeatures } from './ProFeatures';
 
 function PurchaseScreen({ reason }: { reason: PaywallReason | undefined }) {
   const { t } = useI18n();
-  const { playHaptic } = useServices();
   const isNarrow = useIsNarrowLayout();
   const { status, offers, reloadOffers } = useOffers();
-  const { purchaseOffer, restorePurchases } = useBillingRequests();
   const [chosenOfferId, setChosenOfferId] = useState<string>();
-  const [pendingRequest, setPendingRequest] = useState<'purchase' | 'restore'>();
-  const [problem, setProblem] = useState<BillingProblem>();
   const offerId = chosenOfferId ?? offers[0]?.id;
-
-  async function sendRequest(request: 'purchase' | 'restore') {
-    setProblem(undefined);
-    setPendingRequest(request);
-    const result = await (request === 'purchase' && offerId
-      ? purchaseOffer(offerId)
-      : restorePurchases());
-    playHaptic(result ? 'error' : 'success');
-    setPendingRequest(undefined);
-    setProblem(result);
-  }
 
   const footer =
     status === 'unavailable' ? (
@@ -49,31 +33,11 @@ function PurchaseScreen({ reason }: { reason: PaywallReason | undefined }) {
         <Button variant="text" label={t.common.back} onPress={closeScreen} />
       </>
     ) : (
-      <>
-        {problem && (
-          <Notice tone={problem === 'cancelled' ? 'primary' : 'error'}>
-            {t.paywall.problems[problem]}
-          </Notice>
-        )}
-        {status === 'failed' && !problem && <Notice tone="error">{t.paywall.loadFailed}</Notice>}
-        {status === 'failed' ? (
-          <Button label={t.common.retry} icon="refresh" onPress={reloadOffers} />
-        ) : (
-          <Button
-            label={t.plan.subscribe}
-            isDisabled={!offerId || pendingRequest === 'restore'}
-            isLoading={pendingRequest === 'purchase'}
-            onPress={() => sendRequest('purchase')}
-          />
-        )}
-        <Button
-          variant="text"
-          label={t.paywall.restore}
-          isDisabled={pendingRequest === 'purchase'}
-          isLoading={pendingRequest === 'restore'}
-          onPress={() => sendRequest('restore')}
-        />
-      </>
+      <PaywallActions
+        offerId={offerId}
+        hasLoadFailed={status === 'failed'}
+        onRetry={reloadOffers}
+      />
     );
 
   return (

@@ -30,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View style={[styles.container, { paddingBottom: Math.max(insets.bottom - 8, SPACING.md) }]}>
+    <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
       <View role="tablist" style={styles.bar}>
         {TABS.map(({ name, icon }) => {
           const isActive = name === activeRoute?.name;

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { useI18n } from '@/context/I18nContext';
 import { useSettings } from '@/context/SettingsContext';
 import { SPACING } from '@/theme/metrics';
-import { LIMITED_FONT_SCALE } from '@/theme/typography';
 import { DisclaimerCard } from '../settings/DisclaimerCard';
 import { LanguageControl } from '../settings/DisplaySettings';
 import { Button } from '../ui/Button';
@@ -19,7 +18,7 @@ export function WelcomeScreen() {
     <Screen isCentered footer={<Button label={t.welcome.accept} onPress={acceptDisclaimer} />}>
       <Logo size={76} />
       <Column style={styles.introduction}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+        <Text role="heading" variant="display">
           {t.common.appName}
         </Text>
         <Text variant="lead" color="textSecondary">

@@ -3,6 +3,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import { type ColorName, createTint, getTintedSurface } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/metrics';
+import { LIMITED_FONT_SCALE, MAX_FONT_SCALE } from '@/theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -12,9 +13,12 @@ type BadgeProps = {
   icon?: IconName;
   accessibilityLabel?: string;
   isSmall?: boolean;
+  /** For a badge that shares its line with a title, which it must not squeeze. */
+  hasLimitedScale?: boolean;
 };
 
-export function Badge({ label, color = 'primary', icon, accessibilityLabel, isSmall }: BadgeProps) {
+export function Badge(props: BadgeProps) {
+  const { label, color = 'primary', icon, accessibilityLabel, isSmall, hasLimitedScale } = props;
   const { colors } = useTheme();
   const colorStyle = {
     backgroundColor: getTintedSurface(colors, color),
@@ -27,6 +31,7 @@ export function Badge({ label, color = 'primary', icon, accessibilityLabel, isSm
         variant="captionBold"
         color={color}
         aria-label={accessibilityLabel}
+        maxFontSizeMultiplier={hasLimitedScale ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -37,7 +42,7 @@ export function Badge({ label, color = 'primary', icon, accessibilityLabel, isSm
 
 export function ProBadge() {
   const { t } = useI18n();
-  return <Badge label={t.common.pro} color="warning" icon="lock-closed" />;
+  return <Badge label={t.common.pro} color="warning" icon="lock-closed" hasLimitedScale />;
 }
 
 const styles = StyleSheet.create({

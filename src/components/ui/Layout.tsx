@@ -39,8 +39,11 @@ export function SpreadRow({ children }: PropsWithChildren) {
 }
 
 /** Equal columns, which stack on a narrow screen or at a large text size. */
-export function AdaptiveRow({ children }: PropsWithChildren) {
-  const isNarrow = useIsNarrowLayout();
+export function AdaptiveRow({
+  minScreenWidth,
+  children,
+}: PropsWithChildren<{ minScreenWidth?: number }>) {
+  const isNarrow = useIsNarrowLayout(minScreenWidth);
   return (
     <View style={[styles.adaptive, !isNarrow && styles.adaptiveRow]}>
       {Children.map(

@@ -82,7 +82,7 @@ export function Screen({ footer, keyboardSummary, hasTabBar, isCentered, childre
           style={[
             styles.footer,
             isKeyboardVisible && styles.footerAboveKeyboard,
-            { paddingBottom: Math.max(bottomInset, footer ? SPACING.md : 0) },
+            { paddingBottom: footer ? Math.max(bottomInset + SPACING.xs, SPACING.md) : 0 },
           ]}
         >
           {isKeyboardVisible && <KeyboardBar summary={keyboardSummary} />}

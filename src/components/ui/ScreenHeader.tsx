@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useI18n } from '@/context/I18nContext';
 import { closeScreen } from '@/hooks/navigation';
-import { LIMITED_FONT_SCALE } from '@/theme/typography';
 import { IconButton } from './Button';
 import { Column, Row, SpreadRow } from './Layout';
 import { Label, Text } from './Text';
@@ -22,7 +21,7 @@ export function ScreenHeader({ title, overline, subtitle, actions }: ScreenHeade
             {overline}
           </Label>
         )}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
         {subtitle && <Text color="textSecondary">{subtitle}</Text>}

@@ -65,6 +65,7 @@ export function SegmentedControl<Value extends string | number>(
                 <Text
                   variant={isSelected ? 'bodyBold' : 'bodyMedium'}
                   color={isSelected ? 'text' : 'textSecondary'}
+                  align="center"
                 >
                   {getLabel(value)}
                 </Text>
@@ -91,6 +92,7 @@ const useStyles = createStyleHook((colors) => ({
     flexGrow: 1,
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',

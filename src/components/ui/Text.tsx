@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { ColorName } from '@/theme/colors';
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -18,7 +18,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       aria-label={spokenText === props.children ? undefined : spokenText}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(TEXT_VARIANTS[variant].fontSize)}
       style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

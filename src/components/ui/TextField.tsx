@@ -94,7 +94,8 @@ const useStyles = createStyleHook((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  inputBeforeTrailing: { paddingRight: 0 },
+  // The text may run into the blank margin of the trailing button.
+  inputBeforeTrailing: { paddingRight: 0, marginRight: -SPACING.sm },
   multiline: { minHeight: 104, maxHeight: 200, paddingTop: SPACING.md, verticalAlign: 'top' },
   // An empty hint keeps its line, so that the layout does not jump while a date is typed.
   hint: { minHeight: 18 },

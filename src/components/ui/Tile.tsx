@@ -26,7 +26,7 @@ type ValueTileProps = { label: string; value: string; detail?: string; color?: C
 export function ValueTile({ label, value, detail, color }: ValueTileProps) {
   return (
     <Tile label={label}>
-      <Text variant="value" color={color}>
+      <Text variant="value" numberOfLines={1} adjustsFontSizeToFit color={color}>
         {value}
       </Text>
       {detail && <Caption>{detail}</Caption>}
@@ -38,8 +38,7 @@ const useStyles = createStyleHook((colors) => ({
   growing: { flexGrow: 1 },
   tile: {
     justifyContent: 'center',
-    paddingHorizontal: SPACING.cardGap,
-    paddingVertical: SPACING.md,
+    padding: SPACING.md,
     gap: 2,
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceVariant,

@@ -21,7 +21,7 @@ function Toast({ message, tone }: ToastContent) {
   const isError = tone === 'error';
   return (
     <View style={[styles.container, { top: insets.top + SPACING.sm }]}>
-      <Animated.View entering={FadeInUp.duration(DURATIONS_MS.transition)}>
+      <Animated.View entering={FadeInUp.duration(DURATIONS_MS.transition)} style={styles.bounds}>
         <View role="status" style={[styles.toast, isError && styles.errorToast]}>
           <Icon
             name={isError ? 'alert-circle' : 'checkmark-circle'}
@@ -68,10 +68,11 @@ const useStyles = createStyleHook((colors) => ({
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
+    alignItems: 'center',
     pointerEvents: 'none',
   },
+  bounds: { maxWidth: '100%' },
   toast: {
-    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -79,7 +80,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.md,
     borderWidth: 1,
     borderColor: colors.primary,
-    borderRadius: RADII.control,
+    borderRadius: RADII.card,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 24px ${createTint(colors.shadow, 0.18)}`,
   },

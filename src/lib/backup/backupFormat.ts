@@ -4,9 +4,8 @@ import type { Timestamp } from '../date/timestamp';
 import { timestampSchema } from '../records/recordSchemas';
 import type { ClinicalRecords } from '../records/types';
 
-export const BACKUP_FORMAT_VERSION = 1;
-export const MAX_BACKUP_MB = 100;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
+const BACKUP_FORMAT_VERSION = 1;
+export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
 
 export type Backup = ClinicalRecords & {
   formatVersion: typeof BACKUP_FORMAT_VERSION;

@@ -1,7 +1,7 @@
 import { type CalendarDate, countDaysBetween } from '../date/calendarDate';
 import { getLocalDate, type Timestamp } from '../date/timestamp';
 
-export const EXPORT_REMINDER_DAYS = 30;
+const EXPORT_REMINDER_DAYS = 30;
 
 export function isExportReminderDue(
   unexportedSince: Timestamp | undefined,

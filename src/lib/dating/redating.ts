@@ -3,8 +3,6 @@ import { BAND_START_DAYS } from './bands';
 import { MAX_RELIABLE_CRL_MM } from './crownRumpLength';
 import { calculateGaDays, type Dating, toGaDays } from './gestationalAge';
 
-export type RedatingRule = { startGaDays: number; thresholdDays: number };
-
 /** ACOG Committee Opinion 700, Table 1. The GA by LMP on the scan date selects the row. */
 export const REDATING_RULES = [
   { startGaDays: 0, thresholdDays: 5 },

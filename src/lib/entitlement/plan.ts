@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createTimestamp, isLaterThan, type Timestamp } from '../date/timestamp';
 import { timestampSchema } from '../records/recordSchemas';
 
-export const GRACE_PERIOD_MS = 72 * 60 * 60 * 1000;
+const GRACE_PERIOD_MS = 72 * 60 * 60 * 1000;
 
 /** What the billing service reports. `expiresAt` is an ISO 8601 instant. */
 export type Entitlement = { isPro: boolean; expiresAt?: string | null };

@@ -5,7 +5,7 @@ import { indexActiveByPatientId } from '../records/queries';
 import type { ClinicalRecords, Patient } from '../records/types';
 import { toSearchTerms, toSearchText } from './searchText';
 
-export const DUE_SOON_DAYS = 14;
+const DUE_SOON_DAYS = 14;
 
 export type PatientGroup = Band | 'noActivePregnancy';
 export type PatientFilter = 'all' | 'dueSoon' | 'pastDue';

@@ -59,6 +59,12 @@ const datingOriginSchema = v.variant('method', [
   v.object({ method: v.literal('crl'), crlMm: v.number(), formula: v.picklist(CRL_FORMULAS) }),
 ]);
 
+/** The EDD does not depend on the origin, so an origin of an unknown shape is dropped. */
+const droppedValueSchema = v.pipe(
+  v.unknown(),
+  v.transform(() => null),
+);
+
 /** `eddDate` is not listed, because it is recomputed whatever the input holds. */
 export const pregnancySchema = v.object({
   id: idSchema,
@@ -73,15 +79,7 @@ export const pregnancySchema = v.object({
       v.literal(''),
     ]),
   ),
-  datingOrigin: v.nullish(
-    v.union([
-      datingOriginSchema,
-      v.pipe(
-        v.unknown(),
-        v.transform(() => null),
-      ),
-    ]),
-  ),
+  datingOrigin: v.nullish(v.union([datingOriginSchema, droppedValueSchema])),
   previousEddDate: optionalDateSchema,
   eddChangedOn: optionalDateSchema,
   outcomeType: v.nullish(v.picklist([...OUTCOME_TYPES, ''])),

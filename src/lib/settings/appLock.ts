@@ -1,4 +1,4 @@
-export const LOCK_TIMEOUT_MS = 60_000;
+const LOCK_TIMEOUT_MS = 60_000;
 
 /**
  * The share sheet and the file picker put the app in the background briefly, so a short absence
