@@ -41,6 +41,15 @@ test('the number of mounted rows does not grow with the list', async ({ page }) 
   expect(await rows.count()).toBeLessThan(40);
 });
 
+test('a list under another screen mounts no further rows', async ({ page }) => {
+  const user = createUser(page);
+  await user.open('/patients', { clinic: '1000' });
+  await user.press(/HX-/);
+  await user.press('Key dates');
+  await user.findField('Falls on').waitFor();
+  expect(await page.locator('[aria-label*="HX-"]').count()).toBeLessThan(40);
+});
+
 for (const width of [320, 359, 360, 375, 385]) {
   test(`no date is clipped at ${width} wide`, async ({ page }) => {
     const user = createUser(page);

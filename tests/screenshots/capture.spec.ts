@@ -44,7 +44,7 @@ function scrollPage(page) {
   return page.evaluate(() => {
     const scroller = [...document.querySelectorAll('div')].findLast(
       (element) =>
-        element.checkVisibility() &&
+        element.checkVisibility({ visibilityProperty: true }) &&
         !element.closest('[aria-hidden=true]') &&
         /auto|scroll/.test(getComputedStyle(element).overflowY),
     );

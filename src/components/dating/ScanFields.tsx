@@ -17,6 +17,8 @@ export type DatingInputProps = {
 
 function CrlFields({ draft, errors, onChange }: DatingInputProps) {
   const { t, formatGa } = useI18n();
+  const isNarrow = useIsNarrowLayout();
+  const weeksAction = { label: t.dating.useWeeks, onPress: () => onChange({ scanMeasure: 'ga' }) };
   const { gaDays } = readScanAge(draft);
   const { min, max } = CRL_RANGES_MM[draft.crlFormula];
   return (
@@ -30,14 +32,9 @@ function CrlFields({ draft, errors, onChange }: DatingInputProps) {
         onChangeText={(crlText) => onChange({ crlText })}
         hint={gaDays === undefined ? '' : t.dating.gaAtScan(formatGa(gaDays))}
         error={errors.crl}
-        trailing={
-          <Button
-            variant="text"
-            label={t.dating.useWeeks}
-            onPress={() => onChange({ scanMeasure: 'ga' })}
-          />
-        }
+        trailing={!isNarrow && <Button variant="text" {...weeksAction} />}
       />
+      {isNarrow && <LinkButton icon="calendar-number-outline" {...weeksAction} />}
       <SegmentedControl
         label={t.dating.formula}
         values={CRL_FORMULAS}

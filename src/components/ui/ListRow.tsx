@@ -3,12 +3,16 @@ import { Pressable, View } from 'react-native';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
 import { createStyleHook } from '@/context/ThemeContext';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { ColorName } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/metrics';
 import { ProBadge } from './Badge';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Column } from './Layout';
 import { Caption, Text } from './Text';
+
+/** At the largest text sizes the icon gives up its space, so that words stay whole. */
+const MIN_WIDTH_WITH_ICON = 220;
 
 type RowContentProps = {
   title: string;
@@ -20,9 +24,10 @@ type RowContentProps = {
 };
 
 function RowContent({ title, subtitle, icon, color, isEmphasized, trailing }: RowContentProps) {
+  const isCramped = useIsNarrowLayout(MIN_WIDTH_WITH_ICON);
   return (
     <>
-      {icon && <IconTile name={icon} color={color} />}
+      {icon && !isCramped && <IconTile name={icon} color={color} />}
       <Column isFlexible>
         <Text variant={isEmphasized ? 'bodyBold' : 'bodyMedium'} color={color}>
           {title}
