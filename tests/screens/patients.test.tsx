@@ -1,4 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createClinic, createPatient, createPregnancy, createRecords } from '../support/records';
 import {
   advanceTime,
@@ -65,6 +66,14 @@ describe('the list', () => {
       'Term',
       'Patient 2 · 41 weeks and 0 days · EDD 23/02/2025 · Late term',
     ]);
+  });
+
+  test('opening a patient from a search closes the keyboard', async () => {
+    const { user } = await renderApp('/patients', { records: createRecords() });
+    await user.type('Search name or record number', 'ana', { skipBlur: true });
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await user.press('Ana Ruiz');
+    expect(dismiss).toHaveBeenCalled();
   });
 
   test('a free user sees the counter', async () => {

@@ -69,7 +69,6 @@ export function PatientForm({ patient, initialDating, onSaved = closeScreen }: P
         value={values.fullName}
         error={errors.fullName}
         autoCapitalize="words"
-        autoFocus={!patient}
         onChangeText={(fullName) => updateValues({ fullName })}
       />
       <AdaptiveRow>

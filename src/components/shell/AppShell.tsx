@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useRecords } from '@/context/RecordsContext';
@@ -37,6 +37,8 @@ function RootStack() {
   return (
     <ThemeProvider value={theme}>
       <Stack
+        // A screen that opens under a keyboard gets no event for it, and would not move clear.
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         <Stack.Screen name="(tabs)" />
