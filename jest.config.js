@@ -59,4 +59,6 @@ module.exports = {
   projects: [unitProject, ...timeZoneProjects, ...phoneProjects],
   // The first screen test of a run also compiles the whole app.
   testTimeout: 180_000,
+  // Each screen test file loads the app again. A worker that keeps them all is too slow to exit.
+  workerIdleMemoryLimit: '500MB',
 };
