@@ -506,8 +506,8 @@ export const en = {
     startAgainKeepsCopy: 'The recovery copy is set aside. You can restore it from Settings.',
     startedAgain: 'Ready for new patients',
     continueWithoutSaving: 'Continue without saving',
-    salvageWarning: 'The data set aside after an earlier storage problem is deleted too.',
-    salvageNotRemoved: 'Deleted, but the data set aside earlier could not be removed.',
+    retainedDataWarning: 'The data set aside after an earlier storage problem is deleted too.',
+    retainedDataNotRemoved: 'Deleted, but the data set aside earlier could not be removed.',
   },
   lock: {
     title: 'Gestara is locked',

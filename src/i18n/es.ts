@@ -504,9 +504,9 @@ export const es: Dictionary = {
       'La copia de recuperación queda apartada. Puede restaurarla desde Ajustes.',
     startedAgain: 'Todo listo para nuevas pacientes',
     continueWithoutSaving: 'Continuar sin guardar',
-    salvageWarning:
+    retainedDataWarning:
       'También se eliminan los datos apartados tras un problema de almacenamiento anterior.',
-    salvageNotRemoved: 'Se eliminó, pero no se pudieron borrar los datos apartados antes.',
+    retainedDataNotRemoved: 'Se eliminó, pero no se pudieron borrar los datos apartados antes.',
   },
   lock: {
     title: 'Gestara está bloqueada',

@@ -1,6 +1,6 @@
 import { type BackupResult, parseBackupInBatches } from '@/lib/backup/parseBackup';
 
-/** Lets the UI thread's pending work run: rendering, touches and timers. */
+/** Lets the JavaScript thread's pending work run: rendering, touches and timers. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -59,15 +59,15 @@ export function useImportPlanner() {
   }
 
   async function planMerge(conflicts: MergeConflict[]): Promise<ImportPlan | undefined> {
-    const importedWinnerPatientIds = new Set<string>();
+    const keepImportedPatientIds = new Set<string>();
     for (const [index, conflict] of conflicts.entries()) {
       const position =
         conflicts.length > 1 && t.backup.conflictPosition(index + 1, conflicts.length);
       const keptSide = await chooseKeptSide(conflict, position);
       if (!keptSide) return undefined;
-      if (keptSide === 'imported') importedWinnerPatientIds.add(conflict.patientId);
+      if (keptSide === 'imported') keepImportedPatientIds.add(conflict.patientId);
     }
-    return { mode: 'merge', importedWinnerPatientIds };
+    return { mode: 'merge', keepImportedPatientIds };
   }
 
   return async function planImport(backup: Backup, title: string, modes: ImportMode[]) {

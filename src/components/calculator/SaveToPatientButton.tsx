@@ -7,9 +7,8 @@ import { useRecords } from '@/context/RecordsContext';
 import { useToday } from '@/context/TodayContext';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { validateActiveDating } from '@/lib/dating/validateDating';
+import { useSave } from '../forms/useSave';
 import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
-import { useDialogs } from '../ui/useDialogs';
 
 export const NEW_PATIENT_FROM_CALCULATOR_PATH = '/patient/new?source=calculator';
 
@@ -19,7 +18,7 @@ export function SaveToPatientButton() {
   const isNarrow = useIsNarrowLayout();
   const { confirmedDating, comparison } = useCalculator().calculation;
   const hasPatients = useRecords().records.patients.length > 0;
-  const { showMessage } = useDialogs();
+  const { showInputError } = useSave();
   const showToast = useShowToast();
 
   async function startSave() {
@@ -31,10 +30,7 @@ export function SaveToPatientButton() {
     // The reference date is never stored, so the dating has to hold today.
     const error = validateActiveDating(confirmedDating, today);
     if (error) {
-      await showMessage({
-        title: t.storage.saveFailedTitle,
-        details: <FieldError error={error} />,
-      });
+      await showInputError(error);
       return;
     }
     router.navigate(hasPatients ? '/patient/select' : NEW_PATIENT_FROM_CALCULATOR_PATH);

@@ -16,8 +16,8 @@ type Deletion = {
   title: string;
   message: string;
   successMessage: string;
-  /** Salvaged data cannot be edited, so removing a patient means removing all of it. */
-  removesSalvagedData: boolean;
+  /** Retained data cannot be edited, so removing a patient means removing all of it. */
+  removesRetainedData: boolean;
   /** Lets a screen that shows the record close before the record disappears. */
   onConfirmed?: () => void;
 };
@@ -32,22 +32,22 @@ export function useDeletion() {
   const showToast = useShowToast();
 
   async function requestDeletion(deletion: Deletion): Promise<void> {
-    const affectsSalvagedData =
-      deletion.removesSalvagedData && (await database.hasSalvagedData().catch(() => true));
+    const affectsRetainedData =
+      deletion.removesRetainedData && (await database.hasRetainedData().catch(() => true));
     const isConfirmed = await requestConfirmation({
       title: deletion.title,
       message: deletion.message,
-      details: affectsSalvagedData && <Notice>{t.storage.salvageWarning}</Notice>,
+      details: affectsRetainedData && <Notice>{t.storage.retainedDataWarning}</Notice>,
       confirmLabel: t.common.delete,
       isDestructive: true,
     });
     if (!isConfirmed) return;
     deletion.onConfirmed?.();
     if (!(await saveOperation(deletion.operation, deletion.successMessage))) return;
-    if (affectsSalvagedData) {
+    if (affectsRetainedData) {
       await database
-        .removeSalvagedData()
-        .catch(() => showToast(t.storage.salvageNotRemoved, 'error'));
+        .removeRetainedData()
+        .catch(() => showToast(t.storage.retainedDataNotRemoved, 'error'));
     }
     await database.flushRecoveryCopy();
   }
@@ -62,7 +62,7 @@ export function useDeletion() {
           listPregnancies(records, patient.id).length,
         ),
         successMessage: t.patient.deleted,
-        removesSalvagedData: true,
+        removesRetainedData: true,
         onConfirmed,
       }),
 
@@ -72,7 +72,7 @@ export function useDeletion() {
         title: t.pregnancy.deleteTitle,
         message: t.pregnancy.deleteMessage(formatDate(pregnancy.eddDate)),
         successMessage: t.pregnancy.deleted,
-        removesSalvagedData: false,
+        removesRetainedData: false,
         onConfirmed,
       }),
 
@@ -82,7 +82,7 @@ export function useDeletion() {
         title: t.settings.deleteAllTitle,
         message: t.settings.deleteAllMessage(formatRecordCounts(records)),
         successMessage: t.settings.deletedAll,
-        removesSalvagedData: true,
+        removesRetainedData: true,
       }),
   };
 }

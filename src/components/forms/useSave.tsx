@@ -4,17 +4,24 @@ import { useShowToast } from '@/context/OverlayContext';
 import { type SaveError, useRecords } from '@/context/RecordsContext';
 import { useServices } from '@/context/ServicesContext';
 import { openPaywall } from '@/hooks/useProGate';
+import type { InputError } from '@/lib/inputError';
 import type { Operation } from '@/lib/records/operation';
 import { FieldError } from '../ui/FieldError';
 import { useDialogs } from '../ui/useDialogs';
 
-/** Both functions report the result to the user, and resolve with whether the change is stored. */
+/** Both save functions report the result to the user, and resolve with whether the change is stored. */
 export function useSave() {
   const { t } = useI18n();
   const { runOperation } = useRecords();
   const { playHaptic } = useServices();
   const { requestConfirmation, showMessage } = useDialogs();
   const showToast = useShowToast();
+
+  const title = t.storage.saveFailedTitle;
+
+  function showInputError(error: InputError): Promise<void> {
+    return showMessage({ title, details: <FieldError error={error} /> });
+  }
 
   /** Resolves with whether the user asked to try again. */
   async function explainError(error: SaveError): Promise<boolean> {
@@ -23,20 +30,23 @@ export function useSave() {
       return false;
     }
     playHaptic('error');
-    const title = t.storage.saveFailedTitle;
     if (error.code === 'invalidInput') {
-      await showMessage({ title, details: <FieldError error={error.inputError} /> });
+      await showInputError(error.inputError);
       return false;
     }
     const content = { title, message: t.storage.saveErrors[error.code] };
-    if (error.code === 'writeFailed') {
-      return requestConfirmation({ ...content, confirmLabel: t.common.retry });
+    switch (error.code) {
+      case 'writeFailed':
+        return requestConfirmation({ ...content, confirmLabel: t.common.retry });
+      case 'storeUnreadable':
+        if (await requestConfirmation({ ...content, confirmLabel: t.storage.seeOptions })) {
+          router.navigate('/recovery');
+        }
+        return false;
+      default:
+        await showMessage(content);
+        return false;
     }
-    if (error.code !== 'storeUnreadable') await showMessage(content);
-    else if (await requestConfirmation({ ...content, confirmLabel: t.storage.seeOptions })) {
-      router.navigate('/recovery');
-    }
-    return false;
   }
 
   async function saveWithFeedback(
@@ -53,5 +63,5 @@ export function useSave() {
     return saveWithFeedback(() => runOperation(operation), successMessage);
   }
 
-  return { saveOperation, saveWithFeedback };
+  return { saveOperation, saveWithFeedback, showInputError };
 }

@@ -24,10 +24,10 @@ type RowContentProps = {
 };
 
 function RowContent({ title, subtitle, icon, color, isEmphasized, trailing }: RowContentProps) {
-  const isCramped = useIsNarrowLayout(MIN_WIDTH_WITH_ICON);
+  const isIconHidden = useIsNarrowLayout(MIN_WIDTH_WITH_ICON);
   return (
     <>
-      {icon && !isCramped && <IconTile name={icon} color={color} />}
+      {icon && !isIconHidden && <IconTile name={icon} color={color} />}
       <Column isFlexible>
         <Text variant={isEmphasized ? 'bodyBold' : 'bodyMedium'} color={color}>
           {title}

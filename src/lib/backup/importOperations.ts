@@ -8,7 +8,7 @@ export type ImportPlan =
   | {
       mode: 'merge';
       /** The patients for whom the user chose the imported active pregnancy. */
-      importedWinnerPatientIds: ReadonlySet<string>;
+      keepImportedPatientIds: ReadonlySet<string>;
     };
 
 /** Applies `imported` on every tier. Restoring a recovery copy must never need a subscription. */
@@ -19,7 +19,7 @@ export function restoreRecords(imported: ClinicalRecords, plan: ImportPlan): Ope
     }
     const { records, conflicts } = mergeRecords(local, imported);
     const accepted = conflicts.filter(({ patientId }) =>
-      plan.importedWinnerPatientIds.has(patientId),
+      plan.keepImportedPatientIds.has(patientId),
     );
     return createSuccess(acceptImportedPregnancies(records, accepted));
   };

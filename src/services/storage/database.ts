@@ -67,12 +67,12 @@ export async function openDatabase(dependencies: DatabaseDependencies) {
     scheduler.scheduleWrite();
   }
 
-  /** Salvaged data is the raw text and the set-aside copies that a recovery left behind. */
-  async function hasSalvagedData(): Promise<boolean> {
+  /** Retained data is the raw text and the set-aside copies that a recovery left behind. */
+  async function hasRetainedData(): Promise<boolean> {
     return (await files.hasCopy('aside')) || hasRawText(storage);
   }
 
-  async function removeSalvagedData(): Promise<void> {
+  async function removeRetainedData(): Promise<void> {
     await changeAsideCopies(files.removeAsideCopies());
     await removeRawText(storage);
   }
@@ -86,8 +86,8 @@ export async function openDatabase(dependencies: DatabaseDependencies) {
     readRecoveryCopies: files.readCopies,
     removeAsideCopy: (fileName: string) => changeAsideCopies(files.removeCopy(fileName)),
     subscribeToAsideCopies,
-    hasSalvagedData,
-    removeSalvagedData,
+    hasRetainedData,
+    removeRetainedData,
     close: scheduler.cancelWrite,
   };
 }

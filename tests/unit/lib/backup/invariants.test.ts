@@ -16,7 +16,7 @@ const OPTIONAL_FIELDS = ['datingOrigin', 'previousEddDate', 'eddChangedOn'];
 const anyMerge = fc
   .tuple(anyRecords, fc.subarray(['p1', 'p2', 'p3']))
   .map(([imported, ids]) =>
-    importRecords(imported, { mode: 'merge', importedWinnerPatientIds: new Set(ids) }),
+    importRecords(imported, { mode: 'merge', keepImportedPatientIds: new Set(ids) }),
   );
 const anyHistory = createStepsArbitrary(fc.oneof({ weight: 4, arbitrary: anyOperation }, anyMerge));
 

@@ -122,7 +122,7 @@ describe.each(DEVICE_FACTORIES)('the recovery copy on %s', (_platform, createDev
     await database.recoverRecords(clinic);
 
     await database.updateRecords((records) => deletePatient('p1')(records).value);
-    await database.removeSalvagedData();
+    await database.removeRetainedData();
     await database.flushRecoveryCopy();
 
     expect([device.readDisk(), ...files.values()].join()).not.toContain('Deleted Name');

@@ -14,7 +14,7 @@ import { createIosDevice, DEVICE_FACTORIES } from '../../../support/storageDoubl
 const generateId = createIdGenerator();
 const INPUT = { fullName: 'Eva Gil', recordNumber: '', birthDate: undefined, notes: '' };
 const LONG_NOTES = 'a'.repeat(2000);
-const MERGE_PLAN = { mode: 'merge', importedWinnerPatientIds: new Set() };
+const MERGE_PLAN = { mode: 'merge', keepImportedPatientIds: new Set() };
 
 const CLINICS = [
   ['no stored data', undefined],
